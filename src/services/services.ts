@@ -1,0 +1,23 @@
+import type { ComponentType } from 'react'
+import type {
+  AudioSession,
+  MicrophonePermission,
+  Recorder,
+  VoiceNoteViewProps,
+} from './audio'
+import type { FileSystem, KeyValueStorage, SqlDatabase } from './storage'
+import type { VideoViewProps } from './video'
+
+/** Everything that the app needs from the platform. Each entry point passes its own implementation to `App`. */
+export type Services = {
+  openNotesDatabase: () => SqlDatabase
+  keyValueStorage: KeyValueStorage
+  fileSystem: FileSystem
+  audioSession: AudioSession
+  recorder: Recorder
+  microphonePermission: MicrophonePermission
+  VideoView: ComponentType<VideoViewProps>
+  VoiceNoteView: ComponentType<VoiceNoteViewProps>
+  triggerHaptic: () => void
+  hideSplash: () => Promise<void>
+}
