@@ -7,8 +7,7 @@ export type AudioProfile = {
 }
 
 export type AudioInterruption =
-  | { phase: 'began' }
-  | { phase: 'ended'; shouldResume: boolean }
+  { phase: 'began' } | { phase: 'ended'; shouldResume: boolean }
 
 /** The iOS audio session and Android audio focus. */
 export interface AudioSession {

@@ -16,37 +16,51 @@ export type ProjectSource = {
   title: string
 }
 
-export type Project = ProjectSource & {
-  id: string
+/** A source together with what loading it revealed. */
+export type ProjectInput = ProjectSource & {
   mediaKind: MediaKind
   /** Null for a live stream and for a page without media. */
   durationSec: number | null
+}
+
+export type Project = ProjectInput & {
+  id: string
   lastPositionSec: number
   createdAt: string
+  /** The last time that the project was opened or its notes changed. */
   updatedAt: string
 }
 
 export type ProjectSummary = Project & { snapCount: number }
 
-export type Snap = {
+export type VoiceNote = {
+  /** Relative to the document directory. */
+  audioPath: string
+  audioDurationSec: number
+  /** The waveform, as values in [0, 1]. Empty for a recovered recording. */
+  audioLevels: number[]
+}
+
+/** The part of a snap that the user edits. */
+export type Note = {
+  text: string
+  voiceNote: VoiceNote | null
+}
+
+export type Snap = Note & {
   id: string
   projectId: string
   timeSec: number
-  text: string
-  /** Relative to the document directory. */
-  audioPath: string | null
-  audioDurationSec: number | null
-  /** The voice note's waveform, as values in [0, 1]. Empty when it is not known. */
-  audioLevels: number[]
   pageUrl: string | null
   pageTitle: string | null
   createdAt: string
   updatedAt: string
 }
 
-export type VoiceNote = {
-  /** Relative to the document directory. */
-  path: string
-  durationSec: number
-  levels: number[]
+export type SnapInput = Omit<Snap, 'projectId' | 'updatedAt'>
+
+export type TimelineEntry = Pick<Snap, 'id' | 'timeSec' | 'pageUrl'> & {
+  /** The start of the text, long enough for a preview. */
+  textPrefix: string
+  audioPath: string | null
 }

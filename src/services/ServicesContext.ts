@@ -1,0 +1,5 @@
+import { createRequiredContext } from '@/utils/createRequiredContext'
+import type { Services } from './services'
+
+export const [ServicesProvider, useServices] =
+  createRequiredContext<Services>('ServicesProvider')

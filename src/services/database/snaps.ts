@@ -1,0 +1,121 @@
+import type {
+  Note,
+  ProjectInput,
+  Snap,
+  SnapInput,
+  TimelineEntry,
+} from '@/types/models'
+import { normalizeSearchText } from '@/utils/normalizeSearchText'
+import type { SqlValue } from '../storage'
+import type { Connection, Execute } from './connection'
+import { upsertProject } from './projects'
+
+export interface SnapRepository {
+  findById(id: string): Promise<Snap | null>
+  /** Orders by `timeSec`, then by `createdAt`. */
+  listTimeline(projectId: string): Promise<TimelineEntry[]>
+  /** Inserts `snap` and, in the same transaction, creates or updates its project. */
+  insert(project: ProjectInput, snap: SnapInput): Promise<void>
+  /** Rejects when the snap does not exist. */
+  updateNote(id: string, note: Note): Promise<void>
+  deleteById(id: string): Promise<void>
+}
+
+type SnapRow = Omit<Snap, 'voiceNote'> &
+  (
+    | { audioPath: string; audioDurationSec: number; audioLevels: string }
+    | { audioPath: null; audioDurationSec: null; audioLevels: null }
+  )
+
+const SELECT_SNAPS = `SELECT id, projectId, timeSec, text, audioPath, audioDurationSec,
+  audioLevels, pageUrl, pageTitle, createdAt, updatedAt FROM snaps`
+const TIMELINE_ORDER = 'ORDER BY timeSec, createdAt, rowid'
+const NOTE_COLUMNS =
+  'text, searchText, audioPath, audioDurationSec, audioLevels'
+
+/** Returns the values of `NOTE_COLUMNS`. */
+function getNoteValues({ text, voiceNote }: Note): SqlValue[] {
+  return [
+    text,
+    normalizeSearchText(text),
+    voiceNote && voiceNote.audioPath,
+    voiceNote && voiceNote.audioDurationSec,
+    voiceNote && JSON.stringify(voiceNote.audioLevels),
+  ]
+}
+
+function parseSnapRow(row: SnapRow): Snap {
+  const { audioPath, audioDurationSec, audioLevels, ...snap } = row
+  const voiceNote =
+    audioPath === null
+      ? null
+      : { audioPath, audioDurationSec, audioLevels: JSON.parse(audioLevels) }
+  return { ...snap, voiceNote }
+}
+
+async function touchProjectOfSnap(
+  execute: Execute,
+  snapId: string
+): Promise<void> {
+  await execute(
+    'UPDATE projects SET updatedAt = ? WHERE id = (SELECT projectId FROM snaps WHERE id = ?)',
+    [new Date().toISOString(), snapId]
+  )
+}
+
+export function createSnapRepository(connection: Connection): SnapRepository {
+  return {
+    async findById(id) {
+      const row = await connection.readRow<SnapRow>(
+        `${SELECT_SNAPS} WHERE id = ?`,
+        [id]
+      )
+      return row && parseSnapRow(row)
+    },
+
+    listTimeline: (projectId) =>
+      connection.readRows(
+        `SELECT id, timeSec, pageUrl, audioPath,
+           substr(ltrim(text, char(9, 10, 13, 32)), 1, 160) AS textPrefix
+         FROM snaps WHERE projectId = ? ${TIMELINE_ORDER}`,
+        [projectId]
+      ),
+
+    insert: (projectInput, snap) =>
+      connection.runTransaction(['projects', 'snaps'], async (execute) => {
+        const project = await upsertProject(execute, projectInput)
+        await execute(
+          `INSERT INTO snaps (id, projectId, timeSec, pageUrl, pageTitle,
+             createdAt, updatedAt, ${NOTE_COLUMNS})
+           VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+          [
+            snap.id,
+            project.id,
+            snap.timeSec,
+            snap.pageUrl,
+            snap.pageTitle,
+            snap.createdAt,
+            snap.createdAt,
+            ...getNoteValues(snap),
+          ]
+        )
+      }),
+
+    updateNote: (id, note) =>
+      connection.runTransaction(['projects', 'snaps'], async (execute) => {
+        const updatedRows = await execute(
+          `UPDATE snaps SET (${NOTE_COLUMNS}, updatedAt) = (?, ?, ?, ?, ?, ?)
+           WHERE id = ? RETURNING id`,
+          [...getNoteValues(note), new Date().toISOString(), id]
+        )
+        if (updatedRows.length === 0) throw new Error(`No snap has id ${id}`)
+        await touchProjectOfSnap(execute, id)
+      }),
+
+    deleteById: (id) =>
+      connection.runTransaction(['projects', 'snaps'], async (execute) => {
+        await touchProjectOfSnap(execute, id)
+        await execute('DELETE FROM snaps WHERE id = ?', [id])
+      }),
+  }
+}
