@@ -1,0 +1,4 @@
+<resources>
+    <color name="background">#0C0D10</color>
+    <color name="accent">#FFB627</color>
+</resources>
