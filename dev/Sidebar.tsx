@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react'
 import logoUrl from '../assets/logo.svg'
-import { getSampleUrl } from './samples'
+import { EPISODE, LECTURE } from './samples'
 
 const COPIED_LABEL_DURATION_MS = 1500
 
@@ -42,8 +42,8 @@ export function Sidebar({ isDemo }: SidebarProps): ReactElement {
         moment and add a voice or text note.
       </p>
       <ul>
-        <SampleLink title="Sample podcast" url={getSampleUrl('episode.mp3')} />
-        <SampleLink title="Sample video" url={getSampleUrl('lecture.mp4')} />
+        <SampleLink title="Sample podcast" url={EPISODE.url} />
+        <SampleLink title="Sample video" url={LECTURE.url} />
       </ul>
       {isDemo ? (
         <a href="/">Leave the demo</a>

@@ -87,7 +87,7 @@
     align-items: center;
     justify-content: center;
     gap: 80px;
-    background: radial-gradient(circle at 35% 40%, #2b2f38, #17191e 70%);
+    background: #1c1f25;
   }
 
   .phone {

@@ -1,0 +1,102 @@
+import { addSeconds, sub, subSeconds } from 'date-fns'
+import { openRepository, type Repository } from '@/services/database/repository'
+import type { SqlDatabase } from '@/services/storage'
+import type { ProjectInput, VoiceNote } from '@/types/models'
+import { createId } from '@/utils/createId'
+import type { FileStore } from '../fakes/fileStore'
+import { createMemoryStorage, type PreviewStorage } from '../fakes/storage'
+import { VOICE_NOTE, type Sample } from '../samples'
+import { DEMO_PROJECTS, type DemoProject } from './demoProjects'
+import { VOICE_NOTE_LEVELS } from './voiceNoteLevels'
+
+type SeedContext = {
+  database: SqlDatabase
+  repository: Repository
+  fileStore: FileStore
+  voiceNoteBlob: Blob
+}
+
+async function fetchSample(sample: Sample): Promise<Blob> {
+  const response = await fetch(sample.url)
+  return response.blob()
+}
+
+async function seedVoiceNote({
+  fileStore,
+  voiceNoteBlob,
+}: SeedContext): Promise<VoiceNote> {
+  const audioPath = `recordings/${createId()}.m4a`
+  await fileStore.writeFile(audioPath, voiceNoteBlob)
+  return {
+    audioPath,
+    audioDurationSec: VOICE_NOTE.durationSec,
+    audioLevels: VOICE_NOTE_LEVELS,
+  }
+}
+
+async function seedImportedFile(
+  { database, fileStore }: SeedContext,
+  { title, sourceKey, sample }: DemoProject,
+  importedAt: string
+): Promise<void> {
+  const blob = await fetchSample(sample)
+  const extension = sourceKey.slice(sourceKey.lastIndexOf('.'))
+  await fileStore.writeFile(sourceKey, blob)
+  await database.execute(
+    `INSERT INTO importedFiles (id, originalName, localPath, mimeType, sizeBytes, importedAt)
+     VALUES (?, ?, ?, ?, ?, ?)`,
+    [createId(), title + extension, sourceKey, blob.type, blob.size, importedAt]
+  )
+}
+
+async function seedProject(
+  context: SeedContext,
+  project: DemoProject
+): Promise<void> {
+  const { database, repository } = context
+  const { title, sourceType, sourceKey, sample, lastPositionSec } = project
+  // The dates describe one uninterrupted playback, from `createdAt` to `updatedAt`.
+  const updatedAt = sub(new Date(), project.timeSinceUpdate).toISOString()
+  const createdAt = subSeconds(updatedAt, sample.durationSec).toISOString()
+  const input: ProjectInput = {
+    title,
+    sourceType,
+    sourceKey,
+    sourceUrl: sourceType === 'file' ? null : sample.url,
+    mediaKind: sample.mediaKind,
+    durationSec: sample.durationSec,
+  }
+
+  if (sourceType === 'file') await seedImportedFile(context, project, createdAt)
+  const { id } = await repository.projects.upsert(input)
+  for (const { timeSec, text = '', hasVoiceNote } of project.snaps) {
+    await repository.snaps.insert(input, {
+      id: createId(),
+      timeSec,
+      text,
+      voiceNote: hasVoiceNote ? await seedVoiceNote(context) : null,
+      pageUrl: null,
+      pageTitle: null,
+      createdAt: addSeconds(createdAt, timeSec).toISOString(),
+    })
+  }
+
+  // Each repository write sets `updatedAt` to the current time, so this statement comes last.
+  await database.execute(
+    'UPDATE projects SET lastPositionSec = ?, createdAt = ?, updatedAt = ? WHERE id = ?',
+    [lastPositionSec, createdAt, updatedAt, id]
+  )
+}
+
+export async function createDemoStorage(): Promise<PreviewStorage> {
+  const storage = await createMemoryStorage()
+  const database = storage.openNotesDatabase()
+  const context: SeedContext = {
+    database,
+    repository: await openRepository(database),
+    fileStore: storage.fileStore,
+    voiceNoteBlob: await fetchSample(VOICE_NOTE),
+  }
+  for (const project of DEMO_PROJECTS) await seedProject(context, project)
+  return storage
+}
