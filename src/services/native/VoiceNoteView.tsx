@@ -28,9 +28,16 @@ export function VoiceNoteView({
   onError,
 }: VoiceNoteViewProps): ReactElement | null {
   const audioRef = useRef<AudioTagHandle>(null)
+  const pendingSeekSecRef = useRef<number | null>(null)
   const [context, setContext] = useState<AudioContext | null>(null)
   const [isLoaded, setIsLoaded] = useState(false)
   const reportError = useEffectEvent(onError)
+
+  function flushPendingSeek(): void {
+    if (pendingSeekSecRef.current === null) return
+    audioRef.current?.seekToTime(pendingSeekSecRef.current)
+    pendingSeekSecRef.current = null
+  }
 
   useEffect(() => {
     let isCancelled = false
@@ -61,7 +68,9 @@ export function VoiceNoteView({
       if (isPlaying) {
         // `play` does not restart a suspended context.
         await context.resume()
-        if (!isCancelled) audioRef.current?.play()
+        if (isCancelled) return
+        flushPendingSeek()
+        audioRef.current?.play()
       } else {
         audioRef.current?.pause()
         // A running context renders silence and keeps the audio output open.
@@ -77,18 +86,19 @@ export function VoiceNoteView({
     }
   }, [context, isLoaded, isPlaying])
 
-  useImperativeHandle(
-    ref,
-    () => ({
-      seek: (positionSec) => audioRef.current?.seekToTime(positionSec),
-    }),
-    []
-  )
+  useImperativeHandle(ref, () => ({
+    // The decoder starts on `play`. Until then its queue of 16 seeks can overflow, which mutes it permanently.
+    seek(positionSec) {
+      pendingSeekSecRef.current = positionSec
+      if (isLoaded && isPlaying) flushPendingSeek()
+      else onProgress(positionSec)
+    },
+  }))
 
   function handleLoad(): void {
     // `Audio` loads the file again after each end.
     if (isLoaded) return
-    if (startPositionSec > 0) audioRef.current?.seekToTime(startPositionSec)
+    pendingSeekSecRef.current ??= startPositionSec
     setIsLoaded(true)
   }
 

@@ -5,6 +5,17 @@ import {
 } from 'react-native-audio-api'
 import type { AudioProfile, AudioSession } from '../audio'
 
+/** `AVAudioSessionErrorCodeIsBusy` */
+const BUSY_ERROR_CODE = 560030580
+
+function isBusyError(error: unknown): boolean {
+  // The library does not export its `SessionActivationError` class.
+  const { nativeErrorInfo } = error as {
+    nativeErrorInfo?: { nativeCode: number }
+  }
+  return nativeErrorInfo?.nativeCode === BUSY_ERROR_CODE
+}
+
 function getSessionOptions({
   isRecording,
   mixesWithPage,
@@ -35,7 +46,12 @@ export const audioSession: AudioSession = {
 
   async deactivate() {
     AudioManager.observeAudioInterruptions(false)
-    await AudioManager.setAudioSessionActivity(false)
+    try {
+      await AudioManager.setAudioSessionActivity(false)
+    } catch (error) {
+      // iOS reports a player that has not paused yet as an error, but stops it and deactivates the session.
+      if (!isBusyError(error)) throw error
+    }
   },
 
   addInterruptionListener(listener) {

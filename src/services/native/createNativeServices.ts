@@ -1,6 +1,7 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage'
 import BootSplash from 'react-native-bootsplash'
 import HapticFeedback from 'react-native-haptic-feedback'
+import { fetchHeaders } from '../fetchHeaders'
 import type { Services } from '../services'
 import { audioSession } from './audioSession'
 import { fileSystem } from './fileSystem'
@@ -15,6 +16,7 @@ export function createNativeServices(): Services {
     openNotesDatabase: () => openSqlDatabase('notes.sqlite'),
     keyValueStorage: createAsyncStorage('hearmark'),
     fileSystem,
+    fetchHeaders,
     audioSession,
     recorder: createRecorder(),
     microphonePermission,
