@@ -5,6 +5,7 @@ import type {
   Recorder,
   VoiceNoteViewProps,
 } from './audio'
+import type { ResponseHeaders } from './fetchHeaders'
 import type { FileSystem, KeyValueStorage, SqlDatabase } from './storage'
 import type { VideoViewProps } from './video'
 
@@ -13,6 +14,7 @@ export type Services = {
   openNotesDatabase: () => SqlDatabase
   keyValueStorage: KeyValueStorage
   fileSystem: FileSystem
+  fetchHeaders: (url: string) => Promise<ResponseHeaders>
   audioSession: AudioSession
   recorder: Recorder
   microphonePermission: MicrophonePermission

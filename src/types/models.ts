@@ -6,11 +6,14 @@ export type MediaKind = (typeof MEDIA_KINDS)[number]
 
 export const MAX_TEXT_LENGTH = 5000
 
-/** Identifies a project before it is stored. */
-export type ProjectSource = {
+/** Identifies a project, also before it is stored. */
+export type SourceId = {
   sourceType: SourceType
   /** The normalized URL, or the imported file's path relative to the document directory. */
   sourceKey: string
+}
+
+export type ProjectSource = SourceId & {
   /** The address to load, without normalization. Null for an imported file. */
   sourceUrl: string | null
   title: string

@@ -2,8 +2,7 @@
  * Accents and vowel points of Latin, Greek, Cyrillic, Hebrew and Arabic, and variation selectors.
  * Other combining marks, such as Devanagari vowel signs and kana voicing marks, distinguish words.
  */
-const ACCENT_PATTERN =
-  /(?=\p{M})[\u0300-\u06ff\u1ab0-\u1aff\u1dc0-\u1dff\ufe00-\ufe2f]/gu
+const ACCENT_PATTERN = /(?=\p{M})[\u0300-\u06ff]|[\ufe00-\ufe0f]/gu
 
 /** Characters that Unicode does not decompose, and the quotes that phone keyboards substitute. */
 const REPLACEMENTS: Record<string, string> = {

@@ -1,8 +1,8 @@
 import type {
   Project,
   ProjectInput,
-  ProjectSource,
   ProjectSummary,
+  SourceId,
 } from '@/types/models'
 import { createId } from '@/utils/createId'
 import { normalizeSearchText } from '@/utils/normalizeSearchText'
@@ -10,14 +10,12 @@ import type { Connection, Execute } from './connection'
 
 export interface ProjectRepository {
   findById(id: string): Promise<Project | null>
-  findBySource(
-    source: Pick<ProjectSource, 'sourceType' | 'sourceKey'>
-  ): Promise<Project | null>
+  findBySource(source: SourceId): Promise<Project | null>
   /** Lists the most recently used projects first. */
   listRecent(limit: number): Promise<ProjectSummary[]>
   /** Creates the project of `input`'s source, or updates it and marks it as used. */
   upsert(input: ProjectInput): Promise<Project>
-  saveLastPosition(id: string, positionSec: number): Promise<void>
+  saveLastPosition(source: SourceId, positionSec: number): Promise<void>
 }
 
 const PROJECT_COLUMNS = `id, sourceType, sourceKey, sourceUrl, title, mediaKind,
@@ -88,11 +86,11 @@ export function createProjectRepository(
         upsertProject(execute, input)
       ),
 
-    saveLastPosition: (id, positionSec) =>
+    saveLastPosition: ({ sourceKey, sourceType }, positionSec) =>
       connection.runStatement(
         ['positions'],
-        'UPDATE projects SET lastPositionSec = ? WHERE id = ?',
-        [positionSec, id]
+        'UPDATE projects SET lastPositionSec = ? WHERE sourceKey = ? AND sourceType = ?',
+        [positionSec, sourceKey, sourceType]
       ),
   }
 }
