@@ -1,0 +1,211 @@
+import { createStore } from 'zustand'
+import { showToast } from '@/components/Toast'
+import type {
+  AudioFocus,
+  FocusLossReason,
+} from '@/features/audioFocus/AudioFocus'
+import type { SkipStepSec } from '@/features/prefs/prefs'
+import type { CoreDependencies } from '@/features/runtime/runtime'
+import type { CapturedMoment } from '@/features/snaps/SnapPanelController'
+import { t } from '@/i18n'
+import type {
+  LoadedMedia,
+  MediaFailure,
+  VideoViewEvents,
+} from '@/services/video'
+import type { Project, ProjectSource } from '@/types/models'
+import { clampSeekTarget } from './clampSeekTarget'
+import {
+  CLOSED_STATE,
+  isPlayRequested,
+  type PlaybackState,
+} from './playbackState'
+import { Playhead } from './Playhead'
+
+/** Measured in media time, because Android runs no timers while the screen is locked. */
+const POSITION_SAVE_INTERVAL_SEC = 5
+
+function getResumePositionSec(project: Project | null): number {
+  if (!project || project.durationSec === null) return 0
+  const hasEnded = Math.abs(project.durationSec - project.lastPositionSec) < 1
+  return hasEnded ? 0 : project.lastPositionSec
+}
+
+/** Controls the app's one media player, which `PlaybackHost` renders from `store`. */
+export class PlaybackController {
+  readonly store = createStore<PlaybackState>(() => ({
+    ...CLOSED_STATE,
+    loadId: 0,
+  }))
+  readonly playhead = new Playhead()
+  private savedPositionSec = 0
+
+  readonly viewEvents: VideoViewEvents = {
+    onLoad: (loadedMedia) => this.handleLoad(loadedMedia),
+    onProgress: (positionSec) => this.handleProgress(positionSec),
+    onBufferingChange: (isBuffering) => this.store.setState({ isBuffering }),
+    onRemotePlayingChange: (isPlaying) =>
+      isPlaying ? this.play() : this.pause(),
+    onEnd: () => this.handleEnd(),
+    onError: (failure) => this.handleFailure(failure),
+  }
+
+  constructor(
+    private readonly core: CoreDependencies,
+    private readonly audioFocus: AudioFocus
+  ) {}
+
+  private get state(): PlaybackState {
+    return this.store.getState()
+  }
+
+  /** Plays `source` from `startSec`, or else from where its project was left. */
+  async open(source: ProjectSource, startSec?: number): Promise<void> {
+    const { media, loadStatus } = this.state
+    if (media?.sourceKey === source.sourceKey) {
+      if (loadStatus === 'failed') this.reload()
+      if (startSec !== undefined) this.seek(startSec)
+      void this.play()
+      return
+    }
+
+    const project = await this.core.repository.projects.findBySource(source)
+    this.savePosition()
+    this.playhead.reset(startSec ?? getResumePositionSec(project))
+    this.store.setState({
+      ...CLOSED_STATE,
+      media: project ?? { mediaKind: 'unknown', durationSec: null, ...source },
+      loadId: this.state.loadId + 1,
+      transport: 'starting',
+    })
+  }
+
+  /** Loads the media again and continues at the same position. */
+  reload(): void {
+    this.store.setState({
+      loadId: this.state.loadId + 1,
+      loadStatus: 'loading',
+      failure: null,
+      transport: 'starting',
+    })
+  }
+
+  async play(): Promise<void> {
+    if (this.state.transport === 'playing') return
+    if (this.state.transport === 'ended') this.seek(0)
+    this.store.setState({ transport: 'starting' })
+    if (this.state.loadStatus === 'ready') await this.startPlaying()
+  }
+
+  pause(): void {
+    if (this.state.transport === 'ended') return
+    this.store.setState({ transport: 'paused' })
+    this.savePosition()
+  }
+
+  togglePlaying(): void {
+    if (isPlayRequested(this.state)) this.pause()
+    else void this.play()
+  }
+
+  /** Before the media has loaded, this sets the position at which it will start. */
+  seek(targetSec: number): void {
+    const { media, loadStatus, transport } = this.state
+    if (!media || loadStatus !== 'ready') return this.playhead.reset(targetSec)
+    if (transport === 'ended') this.store.setState({ transport: 'paused' })
+    this.playhead.seek(clampSeekTarget(targetSec, media.durationSec))
+    this.savePosition()
+  }
+
+  skip(offsetSec: number): void {
+    this.seek(this.playhead.positionSec + offsetSec)
+  }
+
+  setSkipStep(skipStepSec: SkipStepSec): void {
+    this.store.setState({ skipStepSec })
+  }
+
+  readonly captureMoment = async (): Promise<CapturedMoment> => {
+    const { media } = this.state
+    if (!media) throw new Error('captureMoment requires open media')
+    return {
+      project: media,
+      positionSec: await this.playhead.queryPositionSec(),
+    }
+  }
+
+  savePosition(): void {
+    const { media, loadStatus } = this.state
+    if (!media || loadStatus !== 'ready') return
+    this.savedPositionSec = this.playhead.positionSec
+    this.core.repository.projects
+      .saveLastPosition(media, this.savedPositionSec)
+      .catch(this.core.diagnostics.recordError)
+  }
+
+  private async startPlaying(): Promise<void> {
+    try {
+      await this.audioFocus.acquire('media', (reason) =>
+        this.handleFocusLoss(reason)
+      )
+    } catch (error) {
+      this.core.diagnostics.recordError(error)
+      this.pause()
+      showToast(t('playback.audioUnavailable'), 'danger')
+    }
+    const { transport, loadStatus } = this.state
+    if (transport === 'starting' && loadStatus === 'ready') {
+      this.store.setState({ transport: 'playing' })
+    }
+  }
+
+  private handleFocusLoss(reason: FocusLossReason): void {
+    if (!isPlayRequested(this.state)) return
+    this.pause()
+    if (reason === 'interrupted')
+      this.store.setState({ transport: 'interrupted' })
+  }
+
+  private handleLoad({ durationSec, hasVideo }: LoadedMedia): void {
+    const { media: pendingMedia, loadStatus, transport } = this.state
+    if (!pendingMedia || loadStatus !== 'loading') return
+    const mediaKind = hasVideo ? 'video' : 'audio'
+    const media = { ...pendingMedia, durationSec, mediaKind } as const
+    this.store.setState({ media, loadStatus: 'ready' })
+    // Playback continues after a failed write. SNAP writes the project again and reports a failure.
+    this.core.repository.projects
+      .upsert(media)
+      .catch(this.core.diagnostics.recordError)
+    if (this.playhead.positionSec > 0) this.seek(this.playhead.positionSec)
+    if (transport === 'starting') void this.startPlaying()
+  }
+
+  private handleProgress(positionSec: number): void {
+    const { loadStatus, transport } = this.state
+    if (loadStatus !== 'ready' || transport === 'ended') return
+    this.playhead.handleProgress(positionSec)
+    const unsavedSec = Math.abs(
+      this.playhead.positionSec - this.savedPositionSec
+    )
+    if (unsavedSec >= POSITION_SAVE_INTERVAL_SEC) this.savePosition()
+  }
+
+  private handleEnd(): void {
+    this.playhead.reset(
+      this.state.media?.durationSec ?? this.playhead.positionSec
+    )
+    this.store.setState({ transport: 'ended', isBuffering: false })
+    this.savePosition()
+  }
+
+  private handleFailure(failure: MediaFailure): void {
+    this.savePosition()
+    this.store.setState({
+      loadStatus: 'failed',
+      failure,
+      transport: 'paused',
+      isBuffering: false,
+    })
+    void this.audioFocus.release('media')
+  }
+}

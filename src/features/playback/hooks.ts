@@ -1,0 +1,59 @@
+import { useIsFocused } from '@react-navigation/native'
+import { useEffect } from 'react'
+import { AppState } from 'react-native'
+import {
+  Easing,
+  useSharedValue,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated'
+import { useStore } from 'zustand'
+import type { SkipStepSec } from '@/features/prefs/prefs'
+import { useRuntime } from '@/features/runtime/RuntimeContext'
+import type { PlaybackState } from './playbackState'
+
+/** Slightly longer than the progress interval, so the motion does not stall between events. */
+const PROGRESS_TIMING = { duration: 300, easing: Easing.linear }
+
+export function usePlaybackState<Value>(
+  selector: (state: PlaybackState) => Value
+): Value {
+  return useStore(useRuntime().playback.store, selector)
+}
+
+/** Re-renders only when the value that `selector` derives from the position changes. */
+export function usePosition<Value>(
+  selector: (positionSec: number) => Value
+): Value {
+  const { playhead } = useRuntime().playback
+  return useStore(playhead.store, ({ positionSec }) => selector(positionSec))
+}
+
+export function useSkipStepSec(): SkipStepSec {
+  const defaultStepSec = useStore(
+    useRuntime().prefs.store,
+    (prefs) => prefs.skipStepSec
+  )
+  return usePlaybackState((state) => state.skipStepSec) ?? defaultStepSec
+}
+
+/** Follows the position on the UI thread without re-rendering. It animates only on a visible screen. */
+export function useAnimatedPositionSec(): SharedValue<number> {
+  const { playhead } = useRuntime().playback
+  const isFocused = useIsFocused()
+  const animatedSec = useSharedValue(playhead.positionSec)
+
+  useEffect(() => {
+    if (!isFocused) return
+    animatedSec.set(playhead.positionSec)
+    return playhead.store.subscribe(({ positionSec }, previous) => {
+      const isSeek = Math.abs(positionSec - previous.positionSec) > 2
+      const isAnimated = !isSeek && AppState.currentState === 'active'
+      animatedSec.set(
+        isAnimated ? withTiming(positionSec, PROGRESS_TIMING) : positionSec
+      )
+    })
+  }, [animatedSec, isFocused, playhead])
+
+  return animatedSec
+}

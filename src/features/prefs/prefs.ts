@@ -1,0 +1,47 @@
+import { Mutex } from 'async-mutex'
+import { z } from 'zod'
+import { createStore, type StoreApi } from 'zustand'
+import type { KeyValueStorage } from '@/services/storage'
+import { parseJson } from '@/utils/parseJson'
+
+const STORAGE_KEY = 'prefs'
+
+export const SKIP_STEPS_SEC = [10, 15, 30] as const
+export type SkipStepSec = (typeof SKIP_STEPS_SEC)[number]
+
+const fractionSchema = z.number().min(0).max(1)
+
+/** Each field has its own default, so one invalid value does not reset the others. */
+const prefsSchema = z.object({
+  skipStepSec: z.literal(SKIP_STEPS_SEC).catch(15),
+  snapButtonX: fractionSchema.catch(1),
+  snapButtonY: fractionSchema.catch(1),
+  diagnosticsEnabled: z.boolean().catch(false),
+})
+type Prefs = z.infer<typeof prefsSchema>
+
+export type PrefsController = {
+  store: StoreApi<Prefs>
+  /** Stores `changes`, then applies them. When it rejects, the prefs are unchanged. */
+  update(changes: Partial<Prefs>): Promise<void>
+}
+
+export async function loadPrefs(
+  storage: KeyValueStorage
+): Promise<PrefsController> {
+  const storedValue = parseJson((await storage.getItem(STORAGE_KEY)) ?? '{}')
+  const initialPrefs =
+    prefsSchema.safeParse(storedValue).data ?? prefsSchema.parse({})
+  const store = createStore(() => initialPrefs)
+  const mutex = new Mutex()
+
+  return {
+    store,
+    update: (changes) =>
+      mutex.runExclusive(async () => {
+        const prefs = { ...store.getState(), ...changes }
+        await storage.setItem(STORAGE_KEY, JSON.stringify(prefs))
+        store.setState(prefs)
+      }),
+  }
+}

@@ -1,0 +1,125 @@
+import { Mutex } from 'async-mutex'
+import { createStore } from 'zustand'
+import type { CoreDependencies } from '@/features/runtime/runtime'
+import type { VoiceNote } from '@/types/models'
+import { getSegmentDirectory, joinRecording } from './recordingFiles'
+import type { StopReason, VoiceRecorder } from './VoiceRecorder'
+
+export type RecordingNotice = Exclude<StopReason, 'user'> | 'tooShort'
+
+type RecordingState = {
+  /** In `unjoined`, the segments are the only copy of the audio, and `stop` tries to join them again. */
+  status:
+    | 'idle'
+    | 'starting'
+    | 'recording'
+    | 'stopping'
+    | 'unjoined'
+    | 'saved'
+    | 'discarded'
+  /** Why the last recording did not end as the user intended. */
+  notice: RecordingNotice | null
+}
+
+/** The recording state machine of one snap: idle → recording → saved | discarded. Its methods never reject. */
+export class Recording {
+  readonly store = createStore<RecordingState>(() => ({
+    status: 'idle',
+    notice: null,
+  }))
+  private readonly mutex = new Mutex()
+  private levels: number[] = []
+
+  constructor(
+    private readonly core: CoreDependencies,
+    private readonly voiceRecorder: VoiceRecorder,
+    private readonly snapId: string,
+    /** Resolves with true when a row references the voice note. */
+    private readonly onRecorded: (voiceNote: VoiceNote) => Promise<boolean>
+  ) {}
+
+  get status(): RecordingState['status'] {
+    return this.store.getState().status
+  }
+
+  start(): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      const previousStatus = this.status
+      if (previousStatus !== 'idle' && previousStatus !== 'saved') return
+      this.store.setState({ status: 'starting', notice: null })
+      try {
+        if (!(await this.voiceRecorder.requestPermission())) {
+          return this.store.setState({ status: previousStatus })
+        }
+        await this.removeSegments()
+        await this.voiceRecorder.start(this.snapId, (reason) =>
+          this.stop(reason)
+        )
+        this.store.setState({ status: 'recording' })
+      } catch (error) {
+        const notice = await this.voiceRecorder.classifyError(error)
+        this.store.setState({ status: previousStatus, notice })
+      }
+    })
+  }
+
+  /** Ends the recording and passes its audio to `onRecorded`. A repeated call does nothing. */
+  stop(reason: StopReason = 'user'): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      if (this.status === 'unjoined') return this.joinSegments(null)
+      if (this.status !== 'recording') return
+
+      this.store.setState({ status: 'stopping' })
+      const { levels, failure } = await this.voiceRecorder.stop()
+      this.levels = levels
+      await this.joinSegments(reason === 'user' ? failure : reason)
+    })
+  }
+
+  /** Ends the recording and removes its segments. */
+  discard(): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      if (this.status === 'recording') await this.voiceRecorder.stop()
+      this.store.setState({ status: 'discarded', notice: null })
+      await this.removeSegments().catch(this.core.diagnostics.recordError)
+    })
+  }
+
+  /** Call when a row references the joined file although `onRecorded` failed to write it. */
+  removeJoinedSegments(): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      if (this.status !== 'saved') return
+      await this.removeSegments().catch(this.core.diagnostics.recordError)
+    })
+  }
+
+  private async joinSegments(notice: RecordingNotice | null): Promise<void> {
+    this.store.setState({ status: 'stopping' })
+    try {
+      const voiceNote = await joinRecording(
+        this.core.services,
+        this.snapId,
+        this.levels
+      )
+      if (!voiceNote) {
+        return this.store.setState({
+          status: 'idle',
+          notice: notice ?? 'tooShort',
+        })
+      }
+      if (await this.onRecorded(voiceNote)) {
+        await this.removeSegments().catch(this.core.diagnostics.recordError)
+      }
+      this.store.setState({ status: 'saved', notice })
+    } catch (error) {
+      const failure = await this.voiceRecorder.classifyError(error)
+      this.store.setState({ status: 'unjoined', notice: failure })
+    }
+  }
+
+  private removeSegments(): Promise<void> {
+    return this.core.services.fileSystem.remove(
+      getSegmentDirectory(this.snapId)
+    )
+  }
+}

@@ -1,0 +1,140 @@
+import { Mutex } from 'async-mutex'
+import { createStore } from 'zustand'
+import type { AudioFocus } from '@/features/audioFocus/AudioFocus'
+import type { CoreDependencies } from '@/features/runtime/runtime'
+import type { MicrophoneStatus, RecorderProgress } from '@/services/audio'
+import { getStorageFailure } from '@/utils/storageFailure'
+import { convertAmplitudeToLevel, resampleLevels } from './levels'
+import { getSegmentDirectory } from './recordingFiles'
+
+export const MAX_RECORDING_SEC = 600
+const STORED_LEVEL_COUNT = 64
+/** Encoders report a full disk without naming it, so a failure below this much free space counts as one. */
+const LOW_DISK_BYTES = 5 * 1024 ** 2
+
+export type RecorderFailure = 'diskFull' | 'recorderFailed'
+export type StopReason = 'user' | 'timeLimit' | 'interrupted' | RecorderFailure
+
+type VoiceRecorderState = {
+  microphoneStatus: MicrophoneStatus
+  /** True from before the recording profile applies until after it is removed. */
+  isMicrophoneOpen: boolean
+  elapsedSec: number
+  /** One value for each progress event of the current recording. */
+  levels: number[]
+}
+
+/** Owns the microphone: its permission, its audio focus and the order of its native calls. */
+export class VoiceRecorder {
+  readonly store = createStore<VoiceRecorderState>(() => ({
+    microphoneStatus: 'undetermined',
+    isMicrophoneOpen: false,
+    elapsedSec: 0,
+    levels: [],
+  }))
+  private readonly mutex = new Mutex()
+  /** Android reports a denial only in reply to a request. */
+  private wasRequestDenied = false
+
+  constructor(
+    private readonly core: CoreDependencies,
+    private readonly audioFocus: AudioFocus
+  ) {}
+
+  async refreshPermission(): Promise<void> {
+    try {
+      const status = await this.core.services.microphonePermission.getStatus()
+      const isDenied = status === 'undetermined' && this.wasRequestDenied
+      this.store.setState({ microphoneStatus: isDenied ? 'denied' : status })
+    } catch (error) {
+      this.core.diagnostics.recordError(error)
+    }
+  }
+
+  async requestPermission(): Promise<boolean> {
+    const microphoneStatus =
+      await this.core.services.microphonePermission.request()
+    this.wasRequestDenied = microphoneStatus === 'denied'
+    this.store.setState({ microphoneStatus })
+    return microphoneStatus === 'granted'
+  }
+
+  openSystemSettings(): void {
+    // The user may choose "Ask every time", which also reads as `undetermined`.
+    this.wasRequestDenied = false
+    this.core.services.microphonePermission
+      .openSystemSettings()
+      .catch(this.core.diagnostics.recordError)
+  }
+
+  /** `onStopRequest` reports each reason to end the recording. The caller then calls `stop`. */
+  start(
+    snapId: string,
+    onStopRequest: (reason: StopReason) => void
+  ): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      if (this.store.getState().isMicrophoneOpen) {
+        throw new Error(`Cannot record snap ${snapId} during another recording`)
+      }
+      this.store.setState({ isMicrophoneOpen: true, elapsedSec: 0, levels: [] })
+      try {
+        await this.audioFocus.acquire('recording', () =>
+          onStopRequest('interrupted')
+        )
+        await this.core.services.recorder.start({
+          segmentDirectory: getSegmentDirectory(snapId),
+          onProgress: (progress) => {
+            this.handleProgress(progress)
+            // Android runs no timers while the screen is locked, but audio callbacks continue.
+            if (progress.elapsedSec >= MAX_RECORDING_SEC)
+              onStopRequest('timeLimit')
+          },
+          onError: (error) => this.classifyError(error).then(onStopRequest),
+          onStopRequest: () => onStopRequest('user'),
+        })
+      } catch (error) {
+        await this.releaseMicrophone()
+        throw error
+      }
+    })
+  }
+
+  /** Releases the microphone, and resolves with the waveform to store and the cause of a failed stop. */
+  stop(): Promise<{ levels: number[]; failure: RecorderFailure | null }> {
+    return this.mutex.runExclusive(async () => {
+      const failure = await this.core.services.recorder.stop().then(
+        () => null,
+        (error) => this.classifyError(error)
+      )
+      await this.releaseMicrophone()
+      const levels = resampleLevels(
+        this.store.getState().levels,
+        STORED_LEVEL_COUNT
+      )
+      return { levels, failure }
+    })
+  }
+
+  /** Records `error` and resolves with the cause to show. */
+  async classifyError(error: unknown): Promise<RecorderFailure> {
+    this.core.diagnostics.recordError(error)
+    const freeBytes = await this.core.services.fileSystem
+      .getFreeBytes()
+      .catch(() => Infinity)
+    const isDiskFull =
+      getStorageFailure(error) === 'diskFull' || freeBytes < LOW_DISK_BYTES
+    return isDiskFull ? 'diskFull' : 'recorderFailed'
+  }
+
+  private handleProgress({ elapsedSec, amplitude }: RecorderProgress): void {
+    this.store.setState(({ levels }) => ({
+      elapsedSec,
+      levels: [...levels, convertAmplitudeToLevel(amplitude)],
+    }))
+  }
+
+  private async releaseMicrophone(): Promise<void> {
+    await this.audioFocus.release('recording')
+    this.store.setState({ isMicrophoneOpen: false })
+  }
+}

@@ -1,0 +1,48 @@
+import type { QueryClient } from '@tanstack/react-query'
+import { AudioFocus } from '@/features/audioFocus/AudioFocus'
+import type { Diagnostics } from '@/features/diagnostics/diagnostics'
+import { PlaybackController } from '@/features/playback/PlaybackController'
+import { loadPrefs, type PrefsController } from '@/features/prefs/prefs'
+import { VoiceRecorder } from '@/features/recording/VoiceRecorder'
+import { SnapPanelController } from '@/features/snaps/SnapPanelController'
+import { openRepository, type Repository } from '@/services/database/repository'
+import type { Services } from '@/services/services'
+import { createQueryClient } from './createQueryClient'
+
+/** What every controller depends on. */
+export type CoreDependencies = {
+  services: Services
+  repository: Repository
+  diagnostics: Diagnostics
+}
+
+/** The state and controllers that live outside React, for as long as the app runs. */
+export type Runtime = CoreDependencies & {
+  queryClient: QueryClient
+  prefs: PrefsController
+  audioFocus: AudioFocus
+  playback: PlaybackController
+  voiceRecorder: VoiceRecorder
+  snapPanel: SnapPanelController
+}
+
+export async function createRuntime(
+  services: Services,
+  diagnostics: Diagnostics
+): Promise<Runtime> {
+  const prefs = await loadPrefs(services.keyValueStorage)
+  const repository = await openRepository(services.openNotesDatabase())
+  const core = { services, repository, diagnostics }
+  const audioFocus = new AudioFocus(services.audioSession, diagnostics)
+  const voiceRecorder = new VoiceRecorder(core, audioFocus)
+
+  return {
+    ...core,
+    queryClient: createQueryClient(core),
+    prefs,
+    audioFocus,
+    playback: new PlaybackController(core, audioFocus),
+    voiceRecorder,
+    snapPanel: new SnapPanelController(core, voiceRecorder),
+  }
+}

@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { useStore } from 'zustand'
+import { Icon } from '@/components/Icon'
+import { IconButton } from '@/components/IconButton'
+import { PlayPauseButton } from '@/components/PlayPauseButton'
+import { spacing } from '@/components/theme'
+import { ThemedText } from '@/components/ThemedText'
+import { usePlaybackState } from '@/features/playback/hooks'
+import { isPlayRequested } from '@/features/playback/playbackState'
+import { useRuntime } from '@/features/runtime/RuntimeContext'
+import { t } from '@/i18n'
+import { formatTime } from '@/utils/formatTime'
+import type { SnapEditor } from './SnapEditor'
+
+type RecordingPanelHeaderProps = { editor: SnapEditor }
+
+export function RecordingPanelHeader({
+  editor,
+}: RecordingPanelHeaderProps): ReactNode {
+  const { playback, snapPanel } = useRuntime()
+  const isPlaying = usePlaybackState(isPlayRequested)
+  const saveStatus = useStore(editor.store, ({ storedNote, failure }) => {
+    if (failure) return 'notSaved'
+    return storedNote ? 'saved' : 'saving'
+  })
+  const savedMessage = isPlaying ? t('panel.savedAndPlaying') : t('panel.saved')
+
+  return (
+    <View style={styles.header}>
+      <View style={styles.summary}>
+        <ThemedText role="heading" variant="display" color="accent" isTabular>
+          {formatTime(editor.snap.timeSec)}
+        </ThemedText>
+        <View aria-live="polite" style={styles.status}>
+          {saveStatus === 'saved' && (
+            <Icon name="check" size={14} color="foregroundSubtle" />
+          )}
+          <ThemedText
+            variant="caption"
+            color="foregroundSubtle"
+            style={styles.summary}
+          >
+            {saveStatus === 'saved' ? savedMessage : t(`note.${saveStatus}`)}
+          </ThemedText>
+        </View>
+      </View>
+      <PlayPauseButton
+        isPlaying={isPlaying}
+        iconSize={18}
+        background="surfaceRaised"
+        onPress={() => playback.togglePlaying()}
+      />
+      <IconButton
+        icon="x"
+        background="surfaceRaised"
+        label={t('common.close')}
+        onPress={() => snapPanel.close()}
+      />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  summary: { flex: 1 },
+  status: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+})

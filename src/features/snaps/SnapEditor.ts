@@ -1,0 +1,136 @@
+import { Mutex } from 'async-mutex'
+import { createStore, type StoreApi } from 'zustand'
+import { Recording } from '@/features/recording/Recording'
+import type { VoiceRecorder } from '@/features/recording/VoiceRecorder'
+import type { CoreDependencies } from '@/features/runtime/runtime'
+import type { Note, ProjectInput, SnapInput, VoiceNote } from '@/types/models'
+import { getStorageFailure, type StorageFailure } from '@/utils/storageFailure'
+
+const AUTOSAVE_INTERVAL_MS = 500
+
+type SnapEditorState = {
+  note: Note
+  /** The note that the database holds. Null until a new snap is inserted. */
+  storedNote: Note | null
+  failure: StorageFailure | null
+}
+
+/** Edits one snap and saves each change. After a failed write it keeps the note, and the next write retries. */
+export class SnapEditor {
+  readonly store: StoreApi<SnapEditorState>
+  readonly recording: Recording
+  private readonly mutex = new Mutex()
+  /** The audio files that this snap owns. A replaced file stays until its replacement is stored. */
+  private readonly audioPaths = new Set<string>()
+  private autosaveTimer: ReturnType<typeof setTimeout> | undefined
+  private isDeleted = false
+
+  /** With `newSnapProject`, the first write inserts `snap` into that project. */
+  constructor(
+    private readonly core: CoreDependencies,
+    voiceRecorder: VoiceRecorder,
+    readonly snap: SnapInput,
+    private readonly newSnapProject?: ProjectInput
+  ) {
+    const note = { text: snap.text, voiceNote: snap.voiceNote }
+    this.store = createStore<SnapEditorState>(() => ({
+      note,
+      storedNote: newSnapProject ? null : note,
+      failure: null,
+    }))
+    this.recording = new Recording(core, voiceRecorder, snap.id, (voiceNote) =>
+      this.attachVoiceNote(voiceNote)
+    )
+    if (snap.voiceNote) this.audioPaths.add(snap.voiceNote.audioPath)
+  }
+
+  setText(text: string): void {
+    this.updateNote({ text })
+    this.autosaveTimer ??= setTimeout(
+      () => this.writeNote(),
+      AUTOSAVE_INTERVAL_MS
+    )
+  }
+
+  removeVoiceNote(): Promise<boolean> {
+    this.updateNote({ voiceNote: null })
+    return this.save()
+  }
+
+  /** Writes pending changes while a recording continues. Resolves with false when the write fails. */
+  writeNote(): Promise<boolean> {
+    clearTimeout(this.autosaveTimer)
+    this.autosaveTimer = undefined
+
+    return this.runWrite(async () => {
+      const { snaps } = this.core.repository
+      const { note, storedNote } = this.store.getState()
+      if (this.isDeleted || note === storedNote) return
+      if (!storedNote && this.newSnapProject) {
+        await snaps.insert(this.newSnapProject, { ...this.snap, ...note })
+      } else {
+        await snaps.updateNote(this.snap.id, note)
+      }
+      this.store.setState({ storedNote: note })
+      await this.removeAudioExcept([note, this.store.getState().note])
+    })
+  }
+
+  /** Stops a recording and writes the note. Resolves with false when the write fails. */
+  async save(): Promise<boolean> {
+    await this.recording.stop()
+    const isStored = await this.writeNote()
+    if (isStored) await this.recording.removeJoinedSegments()
+    return isStored
+  }
+
+  /** Deletes the row, then its audio. Resolves with false, and deletes nothing, when the write fails. */
+  async deleteSnap(): Promise<boolean> {
+    await this.runWrite(async () => {
+      if (this.store.getState().storedNote) {
+        await this.core.repository.snaps.deleteById(this.snap.id)
+      }
+      this.isDeleted = true
+    })
+    if (!this.isDeleted) return false
+
+    clearTimeout(this.autosaveTimer)
+    await this.recording.discard()
+    await this.removeAudioExcept([])
+    return true
+  }
+
+  private attachVoiceNote(voiceNote: VoiceNote): Promise<boolean> {
+    this.audioPaths.add(voiceNote.audioPath)
+    this.updateNote({ voiceNote })
+    return this.writeNote()
+  }
+
+  private updateNote(changes: Partial<Note>): void {
+    this.store.setState(({ note }) => ({ note: { ...note, ...changes } }))
+  }
+
+  private async runWrite(operation: () => Promise<void>): Promise<boolean> {
+    try {
+      await this.mutex.runExclusive(operation)
+      this.store.setState({ failure: null })
+      return true
+    } catch (error) {
+      this.core.diagnostics.recordError(error)
+      this.store.setState({ failure: getStorageFailure(error) })
+      return false
+    }
+  }
+
+  private async removeAudioExcept(notes: Note[]): Promise<void> {
+    const unusedPaths = [...this.audioPaths].filter((path) =>
+      notes.every(({ voiceNote }) => voiceNote?.audioPath !== path)
+    )
+    for (const path of unusedPaths) {
+      this.audioPaths.delete(path)
+      await this.core.services.fileSystem
+        .remove(path)
+        .catch(this.core.diagnostics.recordError)
+    }
+  }
+}

@@ -1,0 +1,104 @@
+import { memo, type ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { Icon, type IconName } from '@/components/Icon'
+import { IconButton } from '@/components/IconButton'
+import { colors, radii, spacing } from '@/components/theme'
+import { ThemedText } from '@/components/ThemedText'
+import { Touchable } from '@/components/Touchable'
+import { t } from '@/i18n'
+import type { TimelineEntry } from '@/types/models'
+import { formatTime } from '@/utils/formatTime'
+import { truncateText } from '@/utils/truncateText'
+import { TimeChip } from './TimeChip'
+
+const PREVIEW_LENGTH = 60
+
+/** Keep this object's identity stable, or every row re-renders with its list. */
+export type TimelineActions = {
+  onPress: (entry: TimelineEntry) => void
+  /** The button at the end of the row. A long press on the row does the same. */
+  secondary: {
+    icon: IconName
+    label: string
+    onPress: (entry: TimelineEntry) => void
+  }
+}
+
+type TimelineRowProps = {
+  entry: TimelineEntry
+  maxTimeSec: number
+  isActive: boolean
+  actions: TimelineActions
+}
+
+export const TimelineRow = memo(function TimelineRow({
+  entry,
+  maxTimeSec,
+  isActive,
+  actions: { onPress, secondary },
+}: TimelineRowProps): ReactNode {
+  const preview = truncateText(entry.textPrefix, PREVIEW_LENGTH)
+  const hasVoiceNote = entry.audioPath !== null
+  const placeholder = hasVoiceNote ? t('note.voiceNote') : t('timeline.noNote')
+  const labelParts = [formatTime(entry.timeSec), preview || placeholder]
+  if (preview && hasVoiceNote) labelParts.push(t('note.voiceNote'))
+
+  return (
+    <View style={[styles.row, isActive && styles.activeRow]}>
+      <Touchable
+        label={labelParts.join(', ')}
+        aria-selected={isActive}
+        accessibilityActions={[{ name: 'secondary', label: secondary.label }]}
+        onAccessibilityAction={() => secondary.onPress(entry)}
+        onPress={() => onPress(entry)}
+        onLongPress={() => secondary.onPress(entry)}
+        style={styles.content}
+      >
+        <TimeChip
+          timeSec={entry.timeSec}
+          maxTimeSec={maxTimeSec}
+          isActive={isActive}
+        />
+        <ThemedText
+          variant="row"
+          color={preview ? 'foreground' : 'foregroundSubtle'}
+          style={styles.preview}
+        >
+          {preview || placeholder}
+        </ThemedText>
+        {hasVoiceNote && (
+          <View testID="mic-icon">
+            <Icon name="mic" size={18} color="foregroundMuted" />
+          </View>
+        )}
+      </Touchable>
+      <IconButton
+        icon={secondary.icon}
+        iconSize={18}
+        color="foregroundSubtle"
+        label={secondary.label}
+        onPress={() => secondary.onPress(entry)}
+      />
+    </View>
+  )
+})
+
+const styles = StyleSheet.create({
+  row: {
+    marginHorizontal: spacing.sm,
+    borderRadius: radii.card,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
+  activeRow: { backgroundColor: colors.surface },
+  content: {
+    flex: 1,
+    minHeight: 58,
+    paddingLeft: spacing.md,
+    paddingVertical: spacing.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  preview: { flex: 1 },
+})
