@@ -1,0 +1,15 @@
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack'
+
+export type RouteParams = {
+  Home: undefined
+  /** Shows the media that `PlaybackController` has open. */
+  Player: undefined
+  NoteDetail: { snapId: string }
+}
+
+export type AppNavigation = NativeStackNavigationProp<RouteParams>
+export type ScreenProps<Name extends keyof RouteParams> =
+  NativeStackScreenProps<RouteParams, Name>

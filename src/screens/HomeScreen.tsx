@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react'
+import { ScrollView, StyleSheet, View } from 'react-native'
+import { Logo } from '@/components/Logo'
+import { Screen } from '@/components/Screen'
+import { spacing } from '@/components/theme'
+import { ThemedText } from '@/components/ThemedText'
+import { t } from '@/i18n'
+import { LinkForm } from './home/components/LinkForm'
+import { RecentProjects } from './home/components/RecentProjects'
+
+export function HomeScreen(): ReactNode {
+  return (
+    <Screen>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
+        contentContainerStyle={styles.content}
+      >
+        <View style={styles.header}>
+          <Logo size={30} />
+          <ThemedText
+            role="heading"
+            variant="title"
+            isCompact
+            style={styles.wordmark}
+          >
+            {t('appName')}
+          </ThemedText>
+        </View>
+        <LinkForm />
+        <RecentProjects />
+      </ScrollView>
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingBottom: spacing.md },
+  header: {
+    minHeight: 72,
+    paddingHorizontal: spacing.screen,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.lg,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  wordmark: { flex: 1, fontSize: 22 },
+})

@@ -1,0 +1,97 @@
+import { useNavigation } from '@react-navigation/native'
+import { useRef, useState, type ReactNode } from 'react'
+import { Keyboard, StyleSheet, View } from 'react-native'
+import { IconButton } from '@/components/IconButton'
+import { TextField } from '@/components/TextField'
+import { colors, spacing } from '@/components/theme'
+import { ThemedText } from '@/components/ThemedText'
+import {
+  resolveMediaLink,
+  type LinkResolution,
+} from '@/features/links/resolveMediaLink'
+import { useOpenSource } from '@/features/projects/useOpenSource'
+import { useRuntime } from '@/features/runtime/RuntimeContext'
+import { useStorageErrorHandler } from '@/features/runtime/useStorageErrorHandler'
+import { t } from '@/i18n'
+
+export function LinkForm(): ReactNode {
+  const runtime = useRuntime()
+  const navigation = useNavigation()
+  const openSource = useOpenSource()
+  const handleStorageError = useStorageErrorHandler()
+  const [input, setInput] = useState('')
+  const [isResolving, setIsResolving] = useState(false)
+  const [resolution, setResolution] = useState<LinkResolution>()
+  /** An edit increments it, which cancels the request in flight. */
+  const latestRequestId = useRef(0)
+
+  function changeInput(text: string): void {
+    latestRequestId.current++
+    setInput(text)
+    setIsResolving(false)
+    setResolution(undefined)
+  }
+
+  async function submitLink(): Promise<void> {
+    const requestId = ++latestRequestId.current
+    setIsResolving(true)
+    const result = await resolveMediaLink(runtime, input).catch(
+      handleStorageError
+    )
+    if (requestId !== latestRequestId.current) return
+
+    setIsResolving(false)
+    if (!result || !navigation.isFocused()) return
+    if (result.failure) return setResolution(result)
+    Keyboard.dismiss()
+    changeInput('')
+    await openSource(result.link.source, { startSec: result.link.startSec })
+  }
+
+  return (
+    <View style={styles.form}>
+      <TextField
+        icon="link"
+        label={t('home.linkPlaceholder')}
+        placeholder={t('home.linkPlaceholder')}
+        inputMode="url"
+        enterKeyHint="go"
+        autoCapitalize="none"
+        autoCorrect={false}
+        value={input}
+        isInvalid={resolution !== undefined}
+        onChangeText={changeInput}
+        onSubmitEditing={submitLink}
+        containerStyle={styles.field}
+        accessory={
+          <IconButton
+            icon="arrow-right"
+            color="onAccent"
+            background="accent"
+            label={t('home.openLink')}
+            isBusy={isResolving}
+            onPress={submitLink}
+            style={styles.submitButton}
+          />
+        }
+      />
+      {resolution?.failure && (
+        <ThemedText
+          role="alert"
+          variant="detail"
+          color="danger"
+          style={styles.failure}
+        >
+          {t(`home.linkFailures.${resolution.failure}`)}
+        </ThemedText>
+      )}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  form: { marginHorizontal: spacing.screen, gap: spacing.sm },
+  field: { paddingVertical: 7, paddingRight: 7, borderColor: colors.border },
+  submitButton: { borderRadius: 12 },
+  failure: { paddingHorizontal: spacing.xs },
+})

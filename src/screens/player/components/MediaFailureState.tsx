@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react'
+import { ScrollView, StyleSheet } from 'react-native'
+import { Button } from '@/components/Button'
+import { EmptyState } from '@/components/EmptyState'
+import type { IconName } from '@/components/Icon'
+import { Notice } from '@/components/Notice'
+import { spacing } from '@/components/theme'
+import { useRuntime } from '@/features/runtime/RuntimeContext'
+import { t } from '@/i18n'
+import type { MediaFailure } from '@/services/video'
+import type { ProjectInput } from '@/types/models'
+import { getDisplayUrl } from '@/utils/url'
+
+type MediaFailureProps = { media: ProjectInput; failure: MediaFailure }
+
+function describeFailure({ failure }: MediaFailureProps): {
+  icon: IconName
+  title: string
+  message: string
+} {
+  return {
+    icon: 'circle-alert',
+    title: t('playback.cannotPlay'),
+    message: t(`playback.failures.${failure}`),
+  }
+}
+
+/** Fills the screen, for a link that has no project. */
+export function MediaFailureState(props: MediaFailureProps): ReactNode {
+  const { playback } = useRuntime()
+  const { sourceUrl } = props.media
+  return (
+    <EmptyState
+      {...describeFailure(props)}
+      detail={sourceUrl ? getDisplayUrl(sourceUrl) : undefined}
+    >
+      <Button label={t('common.retry')} onPress={() => playback.reload()} />
+    </EmptyState>
+  )
+}
+
+/** Replaces the waveform or video, above the project's timeline. */
+export function MediaFailureNotice(props: MediaFailureProps): ReactNode {
+  const { playback } = useRuntime()
+  return (
+    <ScrollView alwaysBounceVertical={false} style={styles.container}>
+      <Notice
+        tone="neutral"
+        {...describeFailure(props)}
+        action={{ label: t('common.retry'), onPress: () => playback.reload() }}
+        style={styles.notice}
+      />
+    </ScrollView>
+  )
+}
+
+const styles = StyleSheet.create({
+  container: { maxHeight: 200 },
+  notice: { marginHorizontal: spacing.screen },
+})

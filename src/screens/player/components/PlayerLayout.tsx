@@ -1,0 +1,104 @@
+import { useRef, type ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context'
+import { Screen } from '@/components/Screen'
+import { ScreenHeader } from '@/components/ScreenHeader'
+import { spacing } from '@/components/theme'
+import { ThemedText } from '@/components/ThemedText'
+import { usePlaybackState } from '@/features/playback/hooks'
+import { getArtworkColors } from '@/features/projects/getArtworkColors'
+import { useTimeline } from '@/features/snaps/queries'
+import type { ProjectInput } from '@/types/models'
+import { clamp } from '@/utils/clamp'
+import { getDisplayHost } from '@/utils/url'
+import { MediaFailureNotice } from './MediaFailureState'
+import { PlayerTimeline } from './PlayerTimeline'
+import { PlayerWaveform } from './PlayerWaveform'
+import { Scrubber } from './Scrubber'
+import { SnapButton } from './SnapButton'
+import { TransportControls } from './TransportControls'
+import { VideoSlot } from './VideoSlot'
+
+/** The portrait height of everything except the media, with two timeline rows. */
+const RESERVED_HEIGHT = 460
+const MAX_WAVEFORM_HEIGHT = 148
+
+type PlayerLayoutProps = { media: ProjectInput }
+
+export function PlayerLayout({ media }: PlayerLayoutProps): ReactNode {
+  const rootRef = useRef<View>(null)
+  const frame = useSafeAreaFrame()
+  const insets = useSafeAreaInsets()
+  const failure = usePlaybackState((state) => state.failure)
+  const timelineQuery = useTimeline(media)
+  const entries = timelineQuery.data ?? []
+
+  const isLandscape = frame.width > frame.height
+  const isVideo = media.mediaKind === 'video'
+  const availableHeight =
+    frame.height - insets.top - insets.bottom - RESERVED_HEIGHT
+  const mediaHeight = isVideo
+    ? clamp(availableHeight, 130, (frame.width * 9) / 16)
+    : clamp(availableHeight, 72, MAX_WAVEFORM_HEIGHT)
+  const tintColor =
+    isVideo || failure ? undefined : getArtworkColors(media.sourceKey).dark
+
+  return (
+    <View ref={rootRef} style={styles.fill}>
+      <Screen tintColor={tintColor} isFullWidth>
+        <View style={[styles.fill, isLandscape && styles.columns]}>
+          <View style={isLandscape && styles.mediaColumn}>
+            <ScreenHeader title={isLandscape ? media.title : undefined} />
+            {failure ? (
+              <MediaFailureNotice media={media} failure={failure} />
+            ) : (
+              <View style={isLandscape ? styles.fill : { height: mediaHeight }}>
+                {isVideo ? (
+                  <VideoSlot rootRef={rootRef} />
+                ) : (
+                  <PlayerWaveform media={media} entries={entries} />
+                )}
+              </View>
+            )}
+            {!isLandscape && (
+              <View style={styles.titles}>
+                <ThemedText
+                  role="heading"
+                  variant="title"
+                  isCompact
+                  numberOfLines={1}
+                >
+                  {media.title}
+                </ThemedText>
+                <ThemedText
+                  variant="caption"
+                  color="foregroundSubtle"
+                  isCompact
+                  numberOfLines={1}
+                >
+                  {media.sourceUrl && getDisplayHost(media.sourceUrl)}
+                </ThemedText>
+              </View>
+            )}
+            <Scrubber durationSec={media.durationSec} entries={entries} />
+            <TransportControls />
+          </View>
+          <View style={styles.fill}>
+            <PlayerTimeline query={timelineQuery} />
+            <SnapButton />
+          </View>
+        </View>
+      </Screen>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  columns: { flexDirection: 'row' },
+  mediaColumn: { flex: 1.2, paddingBottom: spacing.md },
+  titles: { paddingHorizontal: spacing.screen, paddingTop: spacing.md },
+})

@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native'
+import type { UseQueryResult } from '@tanstack/react-query'
+import { useMemo, type ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { Gradient } from '@/components/Gradient'
+import { colors, spacing } from '@/components/theme'
+import { usePlaybackState, usePosition } from '@/features/playback/hooks'
+import { useRuntime } from '@/features/runtime/RuntimeContext'
+import { Timeline } from '@/features/snaps/Timeline'
+import type { TimelineActions } from '@/features/snaps/TimelineRow'
+import { t } from '@/i18n'
+import type { AppNavigation } from '@/navigation/routes'
+import type { TimelineEntry } from '@/types/models'
+
+type PlayerTimelineProps = { query: UseQueryResult<TimelineEntry[]> }
+
+export function PlayerTimeline({ query }: PlayerTimelineProps): ReactNode {
+  const { playback } = useRuntime()
+  const navigation = useNavigation<AppNavigation>()
+  const canSeek = usePlaybackState((state) => state.loadStatus === 'ready')
+  const activeSnapId = usePosition(
+    (positionSec) =>
+      query.data?.filter(({ timeSec }) => timeSec <= positionSec).at(-1)?.id
+  )
+
+  const actions = useMemo((): TimelineActions => {
+    function openNote({ id }: TimelineEntry): void {
+      navigation.navigate('NoteDetail', { snapId: id })
+    }
+    return {
+      onPress: canSeek ? ({ timeSec }) => playback.seek(timeSec) : openNote,
+      secondary: {
+        icon: 'chevron-right',
+        label: t('timeline.openNote'),
+        onPress: openNote,
+      },
+    }
+  }, [canSeek, navigation, playback])
+
+  return (
+    <View style={styles.timeline}>
+      <Timeline
+        query={query}
+        actions={actions}
+        activeSnapId={canSeek ? activeSnapId : undefined}
+        emptyMessage={t('timeline.emptyInPlayer')}
+      />
+      <Gradient
+        start={{ color: colors.background, opacity: 0 }}
+        end={{ color: colors.background }}
+        style={styles.fade}
+      />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  timeline: { flex: 1 },
+  fade: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    height: spacing.xl,
+  },
+})
