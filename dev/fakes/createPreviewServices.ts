@@ -1,3 +1,4 @@
+import { fetchHeaders } from '@/services/fetchHeaders'
 import type { Services } from '@/services/services'
 import { audioSession } from './audioSession'
 import { createFileSystem } from './fileSystem'
@@ -12,6 +13,7 @@ export function createPreviewServices(storage: PreviewStorage): Services {
     openNotesDatabase: storage.openNotesDatabase,
     keyValueStorage: storage.keyValueStorage,
     fileSystem: createFileSystem(storage.fileStore),
+    fetchHeaders,
     audioSession,
     recorder: createRecorder(storage.fileStore),
     microphonePermission,
