@@ -1,11 +1,8 @@
 import type { FileSystem } from '@/services/storage'
+import { listEntries, listTree } from './filePaths'
 import type { FileStore } from './fileStore'
 
 export function createFileSystem({ files, removeFile }: FileStore): FileSystem {
-  function listDescendants(directory: string): string[] {
-    return [...files.keys()].filter((path) => path.startsWith(`${directory}/`))
-  }
-
   return {
     // The server answers a missing file's URI with 404, so the players report it as not found.
     getUri: (path) => files.get(path)?.objectUrl ?? `/missing/${path}`,
@@ -17,18 +14,10 @@ export function createFileSystem({ files, removeFile }: FileStore): FileSystem {
       return quota - usage
     },
 
-    async listDirectory(directory) {
-      const names = listDescendants(directory).map(
-        (path) => path.slice(directory.length + 1).split('/')[0]!
-      )
-      return [...new Set(names)].map((name) => ({
-        name,
-        isDirectory: !files.has(`${directory}/${name}`),
-      }))
-    },
+    listDirectory: async (directory) => listEntries(files.keys(), directory),
 
     async remove(path) {
-      await Promise.all([path, ...listDescendants(path)].map(removeFile))
+      await Promise.all(listTree(files.keys(), path).map(removeFile))
     },
   }
 }

@@ -1,0 +1,74 @@
+import type { VoiceNoteViewHandle, VoiceNoteViewProps } from '@/services/audio'
+import { openRepository } from '@/services/database/repository'
+import type { ResponseHeaders } from '@/services/fetchHeaders'
+import type { Services } from '@/services/services'
+import type { VideoViewHandle, VideoViewProps } from '@/services/video'
+import {
+  createFakeAudioSession,
+  createFakeMicrophonePermission,
+} from './fakes/audio'
+import { createFakeDatabase } from './fakes/database'
+import { createFakeFileSystem, type FakeFile } from './fakes/fileSystem'
+import { createFakeRecorder } from './fakes/recorder'
+import { createFakeView } from './fakes/view'
+
+/** The data that survives a relaunch. */
+async function createStorage() {
+  return {
+    database: await createFakeDatabase(),
+    files: new Map<string, FakeFile>(),
+    keyValues: new Map<string, string>(),
+  }
+}
+
+export type TestDevice = Awaited<ReturnType<typeof createTestDevice>>
+
+/** Creates fake services. Passing another device's `storage` simulates a new process on that device. */
+export async function createTestDevice(
+  existingStorage?: Awaited<ReturnType<typeof createStorage>>
+) {
+  const storage = existingStorage ?? (await createStorage())
+  const videoHandle = {
+    seek: jest.fn(),
+    getPositionSec: jest.fn(async () => 0),
+  }
+  const voiceNoteHandle = { seek: jest.fn() }
+  const videoView = createFakeView<VideoViewProps, VideoViewHandle>(videoHandle)
+  const voiceNoteView = createFakeView<VoiceNoteViewProps, VoiceNoteViewHandle>(
+    voiceNoteHandle
+  )
+
+  const services = {
+    openNotesDatabase: () => storage.database,
+    keyValueStorage: {
+      getItem: jest.fn(
+        async (key: string) => storage.keyValues.get(key) ?? null
+      ),
+      setItem: jest.fn(
+        async (key: string, value: string) =>
+          void storage.keyValues.set(key, value)
+      ),
+    },
+    fileSystem: createFakeFileSystem(storage.files),
+    fetchHeaders: jest.fn<Promise<ResponseHeaders>, [string]>(async () => ({
+      status: 200,
+      contentType: 'audio/mpeg',
+    })),
+    audioSession: createFakeAudioSession(),
+    recorder: createFakeRecorder(storage.files),
+    microphonePermission: createFakeMicrophonePermission(),
+    VideoView: videoView.Component,
+    VoiceNoteView: voiceNoteView.Component,
+    triggerHaptic: jest.fn(),
+    hideSplash: jest.fn(async () => {}),
+  } satisfies Services
+
+  return {
+    storage,
+    services,
+    /** For seeding and assertions. The app is not notified of its writes. */
+    repository: await openRepository(storage.database),
+    videoView: { ...videoView, ...videoHandle },
+    voiceNoteView: { ...voiceNoteView, ...voiceNoteHandle },
+  }
+}
