@@ -1,18 +1,10 @@
-import {
-  useEffect,
-  useEffectEvent,
-  useImperativeHandle,
-  useRef,
-  type ReactElement,
-} from 'react'
+import { useImperativeHandle, useRef, type ReactElement } from 'react'
 import type { VoiceNoteViewProps } from '@/services/audio'
-import { setElementPlaying } from './mediaElement'
 
 export function VoiceNoteView({
   ref,
   uri,
   startPositionSec,
-  isPlaying,
   onProgress,
   onEnd,
   onError,
@@ -25,17 +17,11 @@ export function VoiceNoteView({
 
   useImperativeHandle(ref, () => ({ seek }), [])
 
-  const handleBlocked = useEffectEvent(onError)
-  useEffect(() => {
-    setElementPlaying(audioRef.current!, isPlaying, (error) =>
-      handleBlocked(error)
-    )
-  }, [isPlaying])
-
   return (
     <audio
       ref={audioRef}
       src={uri}
+      autoPlay
       onLoadedMetadata={() => seek(startPositionSec)}
       onTimeUpdate={(event) => onProgress(event.currentTarget.currentTime)}
       onEnded={() => onEnd()}

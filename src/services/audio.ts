@@ -59,16 +59,16 @@ export interface MicrophonePermission {
 }
 
 export type VoiceNoteViewHandle = {
+  /** Has no effect until playback starts. Before that, change `startPositionSec`. */
   seek(positionSec: number): void
 }
 
-/** Props of an invisible component that plays one audio file. To play another file, remount it. */
+/** Props of an invisible component that plays one audio file while it is mounted. To play another file, remount it. */
 export type VoiceNoteViewProps = {
   ref?: Ref<VoiceNoteViewHandle>
   uri: string
-  /** Read once, when the file has loaded. */
+  /** Read once, when playback starts. */
   startPositionSec: number
-  isPlaying: boolean
   onProgress: (positionSec: number) => void
   onEnd: () => void
   /** Called when the file is missing or unreadable. */

@@ -94,7 +94,6 @@ export function VoiceNotePlayer({
             ref={viewRef}
             uri={fileSystem.getUri(audioPath)}
             startPositionSec={positionSec}
-            isPlaying
             onProgress={setPositionSec}
             onEnd={handleEnd}
             onError={() => setStatus('failed')}

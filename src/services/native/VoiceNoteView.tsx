@@ -15,29 +15,28 @@ import {
 } from 'react-native-audio-api'
 import type { VoiceNoteViewProps } from '../audio'
 
-/** Orders `resume`, `suspend` and `close`, which run on a thread pool and share one engine on iOS. */
+/** Orders `resume` and `close`, which run on a thread pool and share one engine on iOS. */
 const contextMutex = new Mutex()
 
 export function VoiceNoteView({
   ref,
   uri,
   startPositionSec,
-  isPlaying,
   onProgress,
   onEnd,
   onError,
 }: VoiceNoteViewProps): ReactElement | null {
   const audioRef = useRef<AudioTagHandle>(null)
-  const pendingSeekSecRef = useRef<number | null>(null)
+  const hasStartedRef = useRef(false)
   const [context, setContext] = useState<AudioContext | null>(null)
   const [isLoaded, setIsLoaded] = useState(false)
   const reportError = useEffectEvent(onError)
 
-  function flushPendingSeek(): void {
-    if (pendingSeekSecRef.current === null) return
-    audioRef.current?.seekToTime(pendingSeekSecRef.current)
-    pendingSeekSecRef.current = null
-  }
+  const startPlayback = useEffectEvent(() => {
+    audioRef.current?.seekToTime(startPositionSec)
+    audioRef.current?.play()
+    hasStartedRef.current = true
+  })
 
   useEffect(() => {
     let isCancelled = false
@@ -64,43 +63,26 @@ export function VoiceNoteView({
     if (!context || !isLoaded) return
     let isCancelled = false
 
-    const applyPlayingState = async (): Promise<void> => {
-      if (isPlaying) {
-        // `play` does not restart a suspended context.
-        await context.resume()
-        if (isCancelled) return
-        flushPendingSeek()
-        audioRef.current?.play()
-      } else {
-        audioRef.current?.pause()
-        // A running context renders silence and keeps the audio output open.
-        await context.suspend()
-      }
+    const resumeAndPlay = async (): Promise<void> => {
+      // `play` does not restart a suspended context.
+      await context.resume()
+      if (!isCancelled) startPlayback()
     }
 
-    contextMutex.runExclusive(applyPlayingState).catch((error: unknown) => {
+    contextMutex.runExclusive(resumeAndPlay).catch((error: unknown) => {
       if (!isCancelled) reportError(error)
     })
     return () => {
       isCancelled = true
     }
-  }, [context, isLoaded, isPlaying])
+  }, [context, isLoaded])
 
   useImperativeHandle(ref, () => ({
     // The decoder starts on `play`. Until then its queue of 16 seeks can overflow, which mutes it permanently.
     seek(positionSec) {
-      pendingSeekSecRef.current = positionSec
-      if (isLoaded && isPlaying) flushPendingSeek()
-      else onProgress(positionSec)
+      if (hasStartedRef.current) audioRef.current?.seekToTime(positionSec)
     },
   }))
-
-  function handleLoad(): void {
-    // `Audio` loads the file again after each end.
-    if (isLoaded) return
-    pendingSeekSecRef.current ??= startPositionSec
-    setIsLoaded(true)
-  }
 
   if (!context) return null
   return (
@@ -108,7 +90,7 @@ export function VoiceNoteView({
       ref={audioRef}
       context={context}
       source={uri}
-      onLoad={handleLoad}
+      onLoad={() => setIsLoaded(true)}
       onPositionChange={onProgress}
       onEnded={onEnd}
       onError={onError}
