@@ -80,6 +80,7 @@ function AnimatedSheet({
   useBackHandler(isOpen, onRequestClose)
 
   const dragGesture = usePanGesture({
+    testID: 'sheet-drag',
     // Larger than a scroll view's threshold, so scrollable content takes precedence.
     activeOffsetY: 16,
     failOffsetX: [-16, 16],
@@ -88,6 +89,7 @@ function AnimatedSheet({
     },
     onDeactivate: (event) => {
       dragOffset.set(withTiming(0, SLIDE_TIMING))
+      if (event.canceled) return
       if (
         event.translationY > CLOSE_DISTANCE ||
         event.velocityY > CLOSE_VELOCITY
