@@ -21,6 +21,13 @@ type RecordingState = {
   notice: RecordingNotice | null
 }
 
+/** True from the request to record until the audio is stored or has failed. */
+export function isRecordingActive({ status }: RecordingState): boolean {
+  return (
+    status === 'starting' || status === 'recording' || status === 'stopping'
+  )
+}
+
 /** The recording state machine of one snap: idle → recording → saved | discarded. Its methods never reject. */
 export class Recording {
   readonly store = createStore<RecordingState>(() => ({
@@ -40,6 +47,11 @@ export class Recording {
 
   get status(): RecordingState['status'] {
     return this.store.getState().status
+  }
+
+  get hasFailed(): boolean {
+    const { notice } = this.store.getState()
+    return notice === 'diskFull' || notice === 'recorderFailed'
   }
 
   start(): Promise<void> {

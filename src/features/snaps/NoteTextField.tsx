@@ -17,7 +17,6 @@ type NoteTextFieldProps = {
   height: number
   background: ColorName
   showsSaveStatus?: boolean
-  autoFocus?: boolean
 }
 
 export function NoteTextField({
@@ -25,7 +24,6 @@ export function NoteTextField({
   height,
   background,
   showsSaveStatus,
-  autoFocus,
 }: NoteTextFieldProps): ReactNode {
   const { note, storedNote, failure } = useStore(editor.store)
   const { length } = note.text
@@ -69,7 +67,6 @@ export function NoteTextField({
       label={t('note.textNote')}
       placeholder={t('note.placeholder')}
       multiline
-      autoFocus={autoFocus}
       maxLength={MAX_TEXT_LENGTH}
       value={note.text}
       onChangeText={(text) => editor.setText(text)}

@@ -1,8 +1,10 @@
 import { Mutex } from 'async-mutex'
 import { createStore, type StoreApi } from 'zustand'
-import { Recording } from '@/features/recording/Recording'
+import { showToast } from '@/components/Toast'
+import { isRecordingActive, Recording } from '@/features/recording/Recording'
 import type { VoiceRecorder } from '@/features/recording/VoiceRecorder'
 import type { CoreDependencies } from '@/features/runtime/runtime'
+import { t } from '@/i18n'
 import type { Note, ProjectInput, SnapInput, VoiceNote } from '@/types/models'
 import { getStorageFailure, type StorageFailure } from '@/utils/storageFailure'
 
@@ -12,6 +14,7 @@ type SnapEditorState = {
   note: Note
   /** The note that the database holds. Null until a new snap is inserted. */
   storedNote: Note | null
+  /** Why the last write of `note` failed. */
   failure: StorageFailure | null
 }
 
@@ -58,11 +61,11 @@ export class SnapEditor {
   }
 
   /** Writes pending changes while a recording continues. Resolves with false when the write fails. */
-  writeNote(): Promise<boolean> {
+  async writeNote(): Promise<boolean> {
     clearTimeout(this.autosaveTimer)
     this.autosaveTimer = undefined
 
-    return this.runWrite(async () => {
+    const failure = await this.runWrite(async () => {
       const { snaps } = this.core.repository
       const { note, storedNote } = this.store.getState()
       if (this.isDeleted || note === storedNote) return
@@ -74,25 +77,31 @@ export class SnapEditor {
       this.store.setState({ storedNote: note })
       await this.removeAudioExcept([note, this.store.getState().note])
     })
+    this.store.setState({ failure })
+    return failure === null
   }
 
-  /** Stops a recording and writes the note. Resolves with false when the write fails. */
+  /** Stops an active recording and writes the note. Resolves with false when either fails. */
   async save(): Promise<boolean> {
+    const wasRecording = isRecordingActive(this.recording.store.getState())
     await this.recording.stop()
-    const isStored = await this.writeNote()
-    if (isStored) await this.recording.removeJoinedSegments()
-    return isStored
+    if (!(await this.writeNote())) return false
+    await this.recording.removeJoinedSegments()
+    return !(wasRecording && this.recording.hasFailed)
   }
 
-  /** Deletes the row, then its audio. Resolves with false, and deletes nothing, when the write fails. */
+  /** Deletes the row, then its audio. When the write fails, it deletes nothing, shows the cause and resolves with false. */
   async deleteSnap(): Promise<boolean> {
-    await this.runWrite(async () => {
+    const failure = await this.runWrite(async () => {
       if (this.store.getState().storedNote) {
         await this.core.repository.snaps.deleteById(this.snap.id)
       }
       this.isDeleted = true
     })
-    if (!this.isDeleted) return false
+    if (failure) {
+      showToast(t(`storage.failures.${failure}`), 'danger')
+      return false
+    }
 
     clearTimeout(this.autosaveTimer)
     await this.recording.discard()
@@ -110,15 +119,16 @@ export class SnapEditor {
     this.store.setState(({ note }) => ({ note: { ...note, ...changes } }))
   }
 
-  private async runWrite(operation: () => Promise<void>): Promise<boolean> {
+  /** Resolves with the cause when `operation` rejects, and otherwise with null. */
+  private async runWrite(
+    operation: () => Promise<void>
+  ): Promise<StorageFailure | null> {
     try {
       await this.mutex.runExclusive(operation)
-      this.store.setState({ failure: null })
-      return true
+      return null
     } catch (error) {
       this.core.diagnostics.recordError(error)
-      this.store.setState({ failure: getStorageFailure(error) })
-      return false
+      return getStorageFailure(error)
     }
   }
 
