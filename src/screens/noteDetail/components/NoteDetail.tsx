@@ -35,7 +35,8 @@ export function NoteDetail({ snap, project }: NoteDetailProps): ReactNode {
   useUnsavedNoteGuard(editor)
 
   async function deleteSnap(): Promise<void> {
-    if (await editor.deleteSnap()) navigation.goBack()
+    const isDeleted = await editor.deleteSnap()
+    if (isDeleted && navigation.isFocused()) navigation.goBack()
   }
 
   function confirmDeletion(): void {
