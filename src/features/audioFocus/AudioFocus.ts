@@ -46,6 +46,10 @@ export class AudioFocus {
     await this.updateSession().catch(this.diagnostics.recordError)
   }
 
+  isHeldBy(client: AudioClient): boolean {
+    return this.holders.has(client)
+  }
+
   private revoke(clients: AudioClient[], reason: FocusLossReason): void {
     for (const client of clients) {
       const onLoss = this.holders.get(client)

@@ -61,9 +61,7 @@ export class PlaybackController {
 
   /** Plays `source` from `startSec`, or else from where its project was left. */
   async open(source: ProjectSource, startSec?: number): Promise<void> {
-    const { media, loadStatus } = this.state
-    if (media?.sourceKey === source.sourceKey) {
-      if (loadStatus === 'failed') this.reload()
+    if (this.state.media?.sourceKey === source.sourceKey) {
       if (startSec !== undefined) this.seek(startSec)
       void this.play()
       return
@@ -91,6 +89,7 @@ export class PlaybackController {
   }
 
   async play(): Promise<void> {
+    if (this.state.loadStatus === 'failed') return this.reload()
     if (this.state.transport === 'playing') return
     if (this.state.transport === 'ended') this.seek(0)
     this.store.setState({ transport: 'starting' })
@@ -177,7 +176,10 @@ export class PlaybackController {
       .upsert(media)
       .catch(this.core.diagnostics.recordError)
     if (this.playhead.positionSec > 0) this.seek(this.playhead.positionSec)
-    if (transport === 'starting') void this.startPlaying()
+    if (transport !== 'starting') return
+    // A voice note that started during the load is the user's later request.
+    if (this.audioFocus.isHeldBy('voiceNote')) this.pause()
+    else void this.startPlaying()
   }
 
   private handleProgress(positionSec: number): void {
