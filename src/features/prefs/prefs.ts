@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex'
 import { z } from 'zod'
 import { createStore, type StoreApi } from 'zustand'
+import type { Diagnostics } from '@/features/diagnostics/diagnostics'
 import type { KeyValueStorage } from '@/services/storage'
 import { parseJson } from '@/utils/parseJson'
 
@@ -26,10 +27,15 @@ export type PrefsController = {
   update(changes: Partial<Prefs>): Promise<void>
 }
 
+/** A failed read gives the defaults, so that it does not block access to the notes. */
 export async function loadPrefs(
-  storage: KeyValueStorage
+  storage: KeyValueStorage,
+  diagnostics: Diagnostics
 ): Promise<PrefsController> {
-  const storedValue = parseJson((await storage.getItem(STORAGE_KEY)) ?? '{}')
+  const storedText = await storage
+    .getItem(STORAGE_KEY)
+    .catch(diagnostics.recordError)
+  const storedValue = parseJson(storedText ?? '{}')
   const initialPrefs =
     prefsSchema.safeParse(storedValue).data ?? prefsSchema.parse({})
   const store = createStore(() => initialPrefs)

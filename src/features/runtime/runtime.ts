@@ -30,7 +30,7 @@ export async function createRuntime(
   services: Services,
   diagnostics: Diagnostics
 ): Promise<Runtime> {
-  const prefs = await loadPrefs(services.keyValueStorage)
+  const prefs = await loadPrefs(services.keyValueStorage, diagnostics)
   const repository = await openRepository(services.openNotesDatabase())
   const core = { services, repository, diagnostics }
   const audioFocus = new AudioFocus(services.audioSession, diagnostics)
