@@ -35,7 +35,8 @@ export function Scrubber({ durationSec, entries }: ScrubberProps): ReactNode {
   return (
     <View
       accessible
-      role="slider"
+      // iOS maps `role="slider"` to no trait, so VoiceOver could not adjust it.
+      accessibilityRole="adjustable"
       aria-label={t('playback.position')}
       aria-valuetext={t('playback.positionValue', { elapsed, total })}
       aria-disabled={!isEnabled}
