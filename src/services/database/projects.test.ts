@@ -1,0 +1,52 @@
+import { buildProject } from '../../../test/factories'
+import {
+  createFakeDatabase,
+  createMemoryRepository,
+} from '../../../test/fakes/database'
+import { openRepository } from './repository'
+
+it('reuses the project of a sourceKey, with its position', async () => {
+  const { projects } = await createMemoryRepository()
+  const project = await projects.upsert(buildProject())
+  await projects.saveLastPosition(project, 83.7)
+
+  expect(await projects.upsert(buildProject())).toMatchObject({
+    id: project.id,
+    lastPositionSec: 83.7,
+  })
+})
+
+it('keeps the known duration and media kind when an update has neither', async () => {
+  const { projects } = await createMemoryRepository()
+  await projects.upsert(buildProject({ mediaKind: 'video', durationSec: 600 }))
+
+  const project = await projects.upsert(
+    buildProject({ mediaKind: 'unknown', durationSec: null })
+  )
+
+  expect(project).toMatchObject({ mediaKind: 'video', durationSec: 600 })
+})
+
+it('keeps a custom title on update', async () => {
+  const database = await createFakeDatabase()
+  const { projects } = await openRepository(database)
+  await projects.upsert(buildProject({ title: 'Week 1' }))
+  database.executeSync('UPDATE projects SET hasCustomTitle = 1')
+
+  const project = await projects.upsert(buildProject({ title: 'episode' }))
+
+  expect(project.title).toBe('Week 1')
+})
+
+it('lists a reused project first', async () => {
+  const { projects } = await createMemoryRepository()
+  for (const sourceKey of ['first', 'second', 'first']) {
+    jest.advanceTimersByTime(1000)
+    await projects.upsert(buildProject({ sourceKey }))
+  }
+
+  expect(await projects.listRecent(5)).toMatchObject([
+    { sourceKey: 'first' },
+    { sourceKey: 'second' },
+  ])
+})
