@@ -8,7 +8,6 @@ export function Card({ style, ...viewProps }: ViewProps): ReactNode {
 
 const styles = StyleSheet.create({
   card: {
-    marginHorizontal: spacing.screen,
     padding: spacing.lg,
     borderRadius: radii.card,
     backgroundColor: colors.surface,

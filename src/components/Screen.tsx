@@ -2,7 +2,7 @@ import type { ReactNode } from 'react'
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Gradient } from './Gradient'
-import { colors, sizes } from './theme'
+import { colors, screenTint, sizes } from './theme'
 
 type ScreenProps = {
   /** A colour that fades from the top edge. */
@@ -37,7 +37,7 @@ export function Screen({
     >
       {tintColor && (
         <Gradient
-          start={{ color: tintColor, opacity: 0.53 }}
+          start={{ color: tintColor, opacity: screenTint.opacity }}
           end={{ color: tintColor, opacity: 0 }}
           style={styles.tint}
         />
@@ -51,6 +51,12 @@ export function Screen({
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
-  tint: { position: 'absolute', top: 0, left: 0, right: 0, height: 340 },
+  tint: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    height: screenTint.height,
+  },
   content: { flex: 1, width: '100%', alignSelf: 'center' },
 })

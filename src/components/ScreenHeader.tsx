@@ -55,7 +55,7 @@ export function ScreenHeader({
 
 const styles = StyleSheet.create({
   bar: {
-    height: 48,
+    height: sizes.header,
     paddingHorizontal: spacing.sm,
     flexDirection: 'row',
     alignItems: 'center',

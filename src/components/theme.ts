@@ -42,11 +42,15 @@ export const spacing = {
 export const radii = { chip: 8, card: 16, sheet: 28, round: 999 } as const
 
 export const sizes = {
+  header: 48,
   touchTarget: 44,
   button: 52,
   snapButton: 60,
   maxContentWidth: 640,
 } as const
+
+/** The fade of a project's colour from the top of a screen. */
+export const screenTint = { height: 340, opacity: 0.53 } as const
 
 /** Android selects a bundled weight only by its family name. */
 export const fonts = {

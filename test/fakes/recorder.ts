@@ -4,6 +4,9 @@ import type { FakeFile } from './fileSystem'
 const SEGMENT_SEC = 30
 const BYTES_PER_SEC = 16_000
 
+/** Prefixes segment names, so that they sort in recording order. */
+let recordingNumber = 100_000
+
 /** Writes segments as the phone's recorder does: the open segment is unplayable until it is closed. */
 export function createFakeRecorder(files: Map<string, FakeFile>) {
   let options: RecorderOptions | null = null
@@ -18,7 +21,7 @@ export function createFakeRecorder(files: Map<string, FakeFile>) {
       const isClosed =
         durationSec === SEGMENT_SEC || (isStopped && durationSec > 0)
       files.set(
-        `${segmentDirectory}/${String(startSec).padStart(4, '0')}.m4a`,
+        `${segmentDirectory}/${recordingNumber}_${String(startSec).padStart(4, '0')}.m4a`,
         {
           sizeBytes: durationSec * BYTES_PER_SEC,
           durationSec: isClosed ? durationSec : undefined,
@@ -37,6 +40,7 @@ export function createFakeRecorder(files: Map<string, FakeFile>) {
     start: jest.fn(async (startOptions: RecorderOptions) => {
       if (options) throw new Error('The recorder is already recording')
       options = startOptions
+      recordingNumber++
       elapsedSec = 0
       writeSegments(options, false)
     }),

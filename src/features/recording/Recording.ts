@@ -63,7 +63,8 @@ export class Recording {
         if (!(await this.voiceRecorder.requestPermission())) {
           return this.store.setState({ status: previousStatus })
         }
-        await this.removeSegments()
+        // Segments that an earlier editor could not join stay, and are joined with this recording.
+        if (previousStatus === 'saved') await this.removeSegments()
         await this.voiceRecorder.start(this.snapId, (reason) =>
           this.stop(reason)
         )

@@ -37,6 +37,8 @@ export function RecordingPanelHeader({
             <Icon name="check" size={14} color="foregroundSubtle" />
           )}
           <ThemedText
+            numberOfLines={1}
+            isCompact
             variant="caption"
             color="foregroundSubtle"
             style={styles.summary}
@@ -62,7 +64,7 @@ export function RecordingPanelHeader({
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   summary: { flex: 1 },
   status: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 })

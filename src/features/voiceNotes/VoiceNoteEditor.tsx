@@ -1,4 +1,9 @@
-import type { ReactNode } from 'react'
+import {
+  Fragment,
+  type ComponentType,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 import { IconButton } from '@/components/IconButton'
@@ -11,12 +16,18 @@ import type { SnapEditor } from '@/features/snaps/SnapEditor'
 import { t } from '@/i18n'
 import { VoiceNotePlayer } from './VoiceNotePlayer'
 
-type VoiceNoteEditorProps = { editor: SnapEditor; onRecord: () => void }
+type VoiceNoteEditorProps = {
+  editor: SnapEditor
+  onRecord: () => void
+  /** Wraps the player and the recorder, but not the notices. */
+  Container?: ComponentType<PropsWithChildren>
+}
 
 /** Records, plays and replaces the voice note of `editor`. */
 export function VoiceNoteEditor({
   editor,
   onRecord,
+  Container = Fragment,
 }: VoiceNoteEditorProps): ReactNode {
   const { voiceRecorder } = useRuntime()
   const voiceNote = useStore(editor.store, (state) => state.note.voiceNote)
@@ -53,28 +64,35 @@ export function VoiceNoteEditor({
   return (
     <View style={styles.editor}>
       {showsPlayer && (
-        <View style={styles.playerRow}>
-          <View style={styles.player}>
-            <VoiceNotePlayer key={voiceNote.audioPath} voiceNote={voiceNote} />
+        <Container>
+          <View style={styles.playerRow}>
+            <View style={styles.player}>
+              <VoiceNotePlayer
+                key={voiceNote.audioPath}
+                voiceNote={voiceNote}
+              />
+            </View>
+            <IconButton
+              icon="mic"
+              iconSize={20}
+              color="danger"
+              background="surfaceRaised"
+              label={t('recording.recordAgain')}
+              disabled={isDenied}
+              onPress={onRecord}
+            />
           </View>
-          <IconButton
-            icon="mic"
-            iconSize={20}
-            color="danger"
-            background="surfaceRaised"
-            label={t('recording.recordAgain')}
-            disabled={isDenied}
-            onPress={onRecord}
-          />
-        </View>
+        </Container>
       )}
       {!showsPlayer && !isDenied && (
-        <RecorderControls
-          isRecording={status === 'recording'}
-          isBusy={isBusy}
-          onRecord={onRecord}
-          onStop={() => editor.recording.stop()}
-        />
+        <Container>
+          <RecorderControls
+            isRecording={status === 'recording'}
+            isBusy={isBusy}
+            onRecord={onRecord}
+            onStop={() => editor.recording.stop()}
+          />
+        </Container>
       )}
       {isDenied && (
         <Notice

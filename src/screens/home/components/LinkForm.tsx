@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
-import { useRef, useState, type ReactNode } from 'react'
+import { useEffect, useRef, useState, type ReactNode } from 'react'
 import { Keyboard, StyleSheet, View } from 'react-native'
+import { useSafeAreaFrame } from 'react-native-safe-area-context'
 import { IconButton } from '@/components/IconButton'
 import { TextField } from '@/components/TextField'
 import { colors, spacing } from '@/components/theme'
@@ -19,14 +20,30 @@ export function LinkForm(): ReactNode {
   const navigation = useNavigation()
   const openSource = useOpenSource()
   const handleStorageError = useStorageErrorHandler()
+  const isNarrow = useSafeAreaFrame().width < 360
   const [input, setInput] = useState('')
   const [isResolving, setIsResolving] = useState(false)
   const [resolution, setResolution] = useState<LinkResolution>()
   /** An edit increments it, which cancels the request in flight. */
   const latestRequestId = useRef(0)
+  const submittedSourceKey = useRef<string>(null)
+
+  // The link stays until its media has loaded, so that a mistyped one can be corrected.
+  useEffect(
+    () =>
+      runtime.playback.store.subscribe(({ media, loadStatus }) => {
+        if (
+          loadStatus === 'ready' &&
+          media?.sourceKey === submittedSourceKey.current
+        )
+          setInput('')
+      }),
+    [runtime]
+  )
 
   function changeInput(text: string): void {
     latestRequestId.current++
+    submittedSourceKey.current = null
     setInput(text)
     setIsResolving(false)
     setResolution(undefined)
@@ -44,7 +61,7 @@ export function LinkForm(): ReactNode {
     if (!result || !navigation.isFocused()) return
     if (result.failure) return setResolution(result)
     Keyboard.dismiss()
-    changeInput('')
+    submittedSourceKey.current = result.link.source.sourceKey
     await openSource(result.link.source, { startSec: result.link.startSec })
   }
 
@@ -52,8 +69,8 @@ export function LinkForm(): ReactNode {
     <View style={styles.form}>
       <TextField
         icon="link"
-        label={t('home.linkPlaceholder')}
-        placeholder={t('home.linkPlaceholder')}
+        label={t('home.link')}
+        placeholder={isNarrow ? t('home.shortLink') : t('home.link')}
         inputMode="url"
         enterKeyHint="go"
         autoCapitalize="none"

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import type { ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { ScrollView, StyleSheet, View } from 'react-native'
 import { Button } from '@/components/Button'
-import { ConfirmationSheet } from '@/components/ConfirmationSheet'
 import { FormScrollView } from '@/components/FormScrollView'
 import { IconButton } from '@/components/IconButton'
 import { Screen } from '@/components/Screen'
@@ -10,18 +9,17 @@ import { ScreenHeader } from '@/components/ScreenHeader'
 import { SectionHeader } from '@/components/SectionHeader'
 import { useSheet } from '@/components/SheetHost'
 import { sizes, spacing } from '@/components/theme'
-import { ThemedText } from '@/components/ThemedText'
+import { useIsLandscape } from '@/components/useIsLandscape'
 import { getArtworkColors } from '@/features/projects/getArtworkColors'
-import { ProjectArtwork } from '@/features/projects/ProjectArtwork'
 import { useOpenSource } from '@/features/projects/useOpenSource'
+import { DeleteSnapSheet } from '@/features/snaps/DeleteSnapSheet'
 import { NoteTextField } from '@/features/snaps/NoteTextField'
 import { SaveFailureNotice } from '@/features/snaps/SaveFailureNotice'
 import { useSnapEditor } from '@/features/snaps/useSnapEditor'
 import { t } from '@/i18n'
 import type { Project, Snap } from '@/types/models'
-import { formatDayAndTime } from '@/utils/formatDate'
-import { formatTime } from '@/utils/formatTime'
 import { useUnsavedNoteGuard } from '../useUnsavedNoteGuard'
+import { NoteSummary } from './NoteSummary'
 import { VoiceNoteSection } from './VoiceNoteSection'
 
 type NoteDetailProps = { snap: Snap; project: Project }
@@ -31,7 +29,7 @@ export function NoteDetail({ snap, project }: NoteDetailProps): ReactNode {
   const { openSheet } = useSheet()
   const openSource = useOpenSource()
   const editor = useSnapEditor(snap)
-  const time = formatTime(snap.timeSec)
+  const isLandscape = useIsLandscape()
   useUnsavedNoteGuard(editor)
 
   async function deleteSnap(): Promise<void> {
@@ -41,17 +39,31 @@ export function NoteDetail({ snap, project }: NoteDetailProps): ReactNode {
 
   function confirmDeletion(): void {
     openSheet(
-      <ConfirmationSheet
-        title={t('note.delete.title', { time })}
-        message={t('note.delete.message')}
-        confirmLabel={t('common.delete')}
+      <DeleteSnapSheet
+        project={project}
+        timeSec={snap.timeSec}
         onConfirm={deleteSnap}
       />
     )
   }
 
+  const summary = <NoteSummary snap={snap} project={project} />
+  const jumpButton = (
+    <Button
+      icon="play"
+      label={t('note.jump')}
+      onPress={() =>
+        openSource(project, { startSec: snap.timeSec, closesScreen: true })
+      }
+      style={styles.jumpButton}
+    />
+  )
+
   return (
-    <Screen tintColor={getArtworkColors(project.sourceKey).dark}>
+    <Screen
+      tintColor={getArtworkColors(project.sourceKey).dark}
+      isFullWidth={isLandscape}
+    >
       <ScreenHeader
         title={t('note.title')}
         actions={
@@ -62,65 +74,42 @@ export function NoteDetail({ snap, project }: NoteDetailProps): ReactNode {
           />
         }
       />
-      <FormScrollView>
-        <ThemedText
-          role="heading"
-          variant="hero"
-          color="accent"
-          isTabular
-          style={styles.time}
-        >
-          {time}
-        </ThemedText>
-        <View style={styles.source}>
-          <ProjectArtwork project={project} size={40} />
-          <View style={styles.sourceText}>
-            <ThemedText variant="bodyStrong" numberOfLines={2}>
-              {project.title}
-            </ThemedText>
-            <ThemedText variant="caption" color="foregroundMuted">
-              {formatDayAndTime(snap.createdAt)}
-            </ThemedText>
+      <View style={[styles.fill, isLandscape && styles.columns]}>
+        {isLandscape && (
+          <View style={styles.summaryColumn}>
+            <ScrollView alwaysBounceVertical={false}>{summary}</ScrollView>
+            {jumpButton}
           </View>
-        </View>
-        <VoiceNoteSection editor={editor} />
-        <SectionHeader title={t('note.textNote')} />
-        <View style={styles.textNote}>
-          <NoteTextField
-            editor={editor}
-            height={170}
-            background="surface"
-            showsSaveStatus
-          />
-          <SaveFailureNotice editor={editor} />
-        </View>
-      </FormScrollView>
-      <Button
-        icon="play"
-        label={t('note.jump')}
-        onPress={() =>
-          openSource(project, { startSec: snap.timeSec, closesScreen: true })
-        }
-        style={styles.jumpButton}
-      />
+        )}
+        <FormScrollView style={styles.fill}>
+          {!isLandscape && summary}
+          <VoiceNoteSection editor={editor} />
+          <SectionHeader title={t('note.textNote')} />
+          <View style={styles.textNote}>
+            <NoteTextField
+              editor={editor}
+              height={isLandscape ? 72 : 170}
+              background="surface"
+              showsSaveStatus
+            />
+            <SaveFailureNotice editor={editor} />
+          </View>
+        </FormScrollView>
+        {!isLandscape && jumpButton}
+      </View>
     </Screen>
   )
 }
 
 const styles = StyleSheet.create({
-  time: {
-    paddingHorizontal: spacing.screen,
-    paddingTop: spacing.lg,
-    paddingBottom: spacing.md,
-  },
-  source: {
-    paddingHorizontal: spacing.screen,
-    flexDirection: 'row',
-    alignItems: 'center',
+  fill: { flex: 1 },
+  columns: { flexDirection: 'row' },
+  summaryColumn: { width: '40%' },
+  textNote: {
+    marginHorizontal: spacing.screen,
+    marginBottom: spacing.sm,
     gap: spacing.md,
   },
-  sourceText: { flex: 1 },
-  textNote: { marginHorizontal: spacing.screen, gap: spacing.md },
   jumpButton: {
     minHeight: sizes.snapButton,
     marginHorizontal: spacing.screen,

@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 import { Card } from '@/components/Card'
 import { ConfirmationSheet } from '@/components/ConfirmationSheet'
 import { SectionHeader } from '@/components/SectionHeader'
 import { useSheet } from '@/components/SheetHost'
 import { TextButton } from '@/components/TextButton'
+import { spacing } from '@/components/theme'
 import type { SnapEditor } from '@/features/snaps/SnapEditor'
 import { VoiceNoteEditor } from '@/features/voiceNotes/VoiceNoteEditor'
 import { t } from '@/i18n'
@@ -54,16 +56,21 @@ export function VoiceNoteSection({ editor }: VoiceNoteSectionProps): ReactNode {
         title={t('note.voiceNote')}
         action={hasVoiceNote && isRecorderIdle && removeButton}
       />
-      <Card>
+      <View style={styles.editor}>
         <VoiceNoteEditor
           editor={editor}
+          Container={Card}
           onRecord={
             hasVoiceNote
               ? () => confirmChange('replace', startRecording)
               : startRecording
           }
         />
-      </Card>
+      </View>
     </>
   )
 }
+
+const styles = StyleSheet.create({
+  editor: { marginHorizontal: spacing.screen },
+})

@@ -4,6 +4,7 @@ import { Button } from '@/components/Button'
 import { EmptyState } from '@/components/EmptyState'
 import type { IconName } from '@/components/Icon'
 import { Notice } from '@/components/Notice'
+import { TextButton } from '@/components/TextButton'
 import { spacing } from '@/components/theme'
 import { useRuntime } from '@/features/runtime/RuntimeContext'
 import { t } from '@/i18n'
@@ -40,21 +41,38 @@ export function MediaFailureState(props: MediaFailureProps): ReactNode {
 }
 
 /** Replaces the waveform or video, above the project's timeline. */
-export function MediaFailureNotice(props: MediaFailureProps): ReactNode {
+export function MediaFailureNotice({
+  isCompact,
+  ...props
+}: MediaFailureProps & { isCompact: boolean }): ReactNode {
   const { playback } = useRuntime()
+  const description = describeFailure(props)
+  const action = { label: t('common.retry'), onPress: () => playback.reload() }
+
   return (
-    <ScrollView alwaysBounceVertical={false} style={styles.container}>
-      <Notice
-        tone="neutral"
-        {...describeFailure(props)}
-        action={{ label: t('common.retry'), onPress: () => playback.reload() }}
-        style={styles.notice}
-      />
+    <ScrollView
+      alwaysBounceVertical={false}
+      style={isCompact ? styles.compactSlot : styles.slot}
+    >
+      {isCompact ? (
+        <Notice
+          tone="neutral"
+          {...description}
+          action={action}
+          style={styles.notice}
+        />
+      ) : (
+        <EmptyState {...description}>
+          <TextButton {...action} variant="button" style={styles.action} />
+        </EmptyState>
+      )}
     </ScrollView>
   )
 }
 
 const styles = StyleSheet.create({
-  container: { maxHeight: 200 },
+  slot: { maxHeight: 280 },
+  compactSlot: { maxHeight: 190 },
   notice: { marginHorizontal: spacing.screen },
+  action: { alignSelf: 'center', marginTop: -spacing.screen },
 })

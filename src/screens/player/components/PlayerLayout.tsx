@@ -8,7 +8,9 @@ import { Screen } from '@/components/Screen'
 import { ScreenHeader } from '@/components/ScreenHeader'
 import { spacing } from '@/components/theme'
 import { ThemedText } from '@/components/ThemedText'
+import { useIsLandscape } from '@/components/useIsLandscape'
 import { usePlaybackState } from '@/features/playback/hooks'
+import { PlaybackStatusBadge } from '@/features/playback/PlaybackStatusBadge'
 import { getArtworkColors } from '@/features/projects/getArtworkColors'
 import { useTimeline } from '@/features/snaps/queries'
 import type { ProjectInput } from '@/types/models'
@@ -25,6 +27,7 @@ import { VideoSlot } from './VideoSlot'
 /** The portrait height of everything except the media, with two timeline rows. */
 const RESERVED_HEIGHT = 460
 const MAX_WAVEFORM_HEIGHT = 148
+const MIN_FAILURE_HEIGHT = 250
 
 type PlayerLayoutProps = { media: ProjectInput }
 
@@ -36,7 +39,7 @@ export function PlayerLayout({ media }: PlayerLayoutProps): ReactNode {
   const timelineQuery = useTimeline(media)
   const entries = timelineQuery.data ?? []
 
-  const isLandscape = frame.width > frame.height
+  const isLandscape = useIsLandscape()
   const isVideo = media.mediaKind === 'video'
   const availableHeight =
     frame.height - insets.top - insets.bottom - RESERVED_HEIGHT
@@ -53,14 +56,18 @@ export function PlayerLayout({ media }: PlayerLayoutProps): ReactNode {
           <View style={isLandscape && styles.mediaColumn}>
             <ScreenHeader title={isLandscape ? media.title : undefined} />
             {failure ? (
-              <MediaFailureNotice media={media} failure={failure} />
+              <MediaFailureNotice
+                media={media}
+                failure={failure}
+                isCompact={availableHeight < MIN_FAILURE_HEIGHT}
+              />
             ) : (
               <View style={isLandscape ? styles.fill : { height: mediaHeight }}>
-                {isVideo ? (
-                  <VideoSlot rootRef={rootRef} />
-                ) : (
+                {isVideo && <VideoSlot rootRef={rootRef} />}
+                {media.mediaKind === 'audio' && (
                   <PlayerWaveform media={media} entries={entries} />
                 )}
+                {media.mediaKind === 'unknown' && <PlaybackStatusBadge />}
               </View>
             )}
             {!isLandscape && (

@@ -4,6 +4,7 @@ import { useMemo, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Gradient } from '@/components/Gradient'
 import { colors, spacing } from '@/components/theme'
+import { useIsLandscape } from '@/components/useIsLandscape'
 import { usePlaybackState, usePosition } from '@/features/playback/hooks'
 import { useRuntime } from '@/features/runtime/RuntimeContext'
 import { Timeline } from '@/features/snaps/Timeline'
@@ -17,6 +18,7 @@ type PlayerTimelineProps = { query: UseQueryResult<TimelineEntry[]> }
 export function PlayerTimeline({ query }: PlayerTimelineProps): ReactNode {
   const { playback } = useRuntime()
   const navigation = useNavigation<AppNavigation>()
+  const isLandscape = useIsLandscape()
   const canSeek = usePlaybackState((state) => state.loadStatus === 'ready')
   const activeSnapId = usePosition(
     (positionSec) =>
@@ -45,11 +47,13 @@ export function PlayerTimeline({ query }: PlayerTimelineProps): ReactNode {
         activeSnapId={canSeek ? activeSnapId : undefined}
         emptyMessage={t('timeline.emptyInPlayer')}
       />
-      <Gradient
-        start={{ color: colors.background, opacity: 0 }}
-        end={{ color: colors.background }}
-        style={styles.fade}
-      />
+      {!isLandscape && (
+        <Gradient
+          start={{ color: colors.background, opacity: 0 }}
+          end={{ color: colors.background }}
+          style={styles.fade}
+        />
+      )}
     </View>
   )
 }

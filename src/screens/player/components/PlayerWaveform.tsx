@@ -11,8 +11,10 @@ import { BAR_PITCH, WaveformBars } from '@/components/WaveformBars'
 import { getWaveformLevel } from '@/features/playback/getWaveformLevel'
 import { useAnimatedPositionSec, usePosition } from '@/features/playback/hooks'
 import { PlaybackStatusBadge } from '@/features/playback/PlaybackStatusBadge'
+import { getArtworkColors } from '@/features/projects/getArtworkColors'
 import type { ProjectInput, TimelineEntry } from '@/types/models'
 import { formatTime } from '@/utils/formatTime'
+import { WaveformEdgeFade } from './WaveformEdgeFade'
 
 const BARS_PER_SEC = 2
 const POINTS_PER_SEC = BARS_PER_SEC * BAR_PITCH
@@ -31,16 +33,14 @@ export function PlayerWaveform({
   const isMotionReduced = useReducedMotion()
   const positionSec = useAnimatedPositionSec()
   const currentTileSec = usePosition(
-    (timeSec) => timeSec - (timeSec % TILE_SEC)
+    (timeSec) => Math.floor(timeSec / TILE_SEC) * TILE_SEC
   )
 
   const marginSec = Math.ceil(width / 2 / POINTS_PER_SEC / TILE_SEC) * TILE_SEC
-  const startSec = Math.max(0, currentTileSec - marginSec)
-  const endSec = Math.min(
-    currentTileSec + TILE_SEC + marginSec,
-    media.durationSec ?? Infinity
-  )
-  const tileCount = Math.max(0, Math.ceil((endSec - startSec) / TILE_SEC))
+  const startSec = currentTileSec - marginSec
+  const endSec = currentTileSec + TILE_SEC + marginSec
+  const barCount = (media.durationSec ?? Infinity) * BARS_PER_SEC
+  const tileCount = (endSec - startSec) / TILE_SEC
   const markerTimesSec = new Set(
     entries
       .map((entry) => entry.timeSec)
@@ -57,9 +57,13 @@ export function PlayerWaveform({
   const tiles = Array.from({ length: tileCount }, (_, tileIndex) => {
     const tileSec = startSec + tileIndex * TILE_SEC
     const levels = Array.from(
-      { length: Math.min(TILE_SEC, endSec - tileSec) * BARS_PER_SEC },
-      (_, barIndex) =>
-        getWaveformLevel(media.sourceKey, tileSec * BARS_PER_SEC + barIndex)
+      { length: TILE_SEC * BARS_PER_SEC },
+      (_, offset) => {
+        const barIndex = tileSec * BARS_PER_SEC + offset
+        return barIndex >= 0 && barIndex < barCount
+          ? getWaveformLevel(media.sourceKey, barIndex)
+          : 0
+      }
     )
     return (
       <View
@@ -99,6 +103,11 @@ export function PlayerWaveform({
             ))}
           </Animated.View>
         )}
+        <WaveformEdgeFade
+          tintColor={getArtworkColors(media.sourceKey).dark}
+          width={width}
+          height={height}
+        />
       </View>
       <PlaybackStatusBadge />
     </View>
