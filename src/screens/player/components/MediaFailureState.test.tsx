@@ -28,7 +28,7 @@ async function renderFailure(
 
 describe('without a project', () => {
   it.each([
-    ['notFound', /isn’t there any more/],
+    ['notFound', /no longer has this file/],
     ['unsupported', /format that this phone can play/],
   ] as const)(
     'explains %s and creates nothing',
