@@ -5,12 +5,13 @@ import type {
   Recorder,
   VoiceNoteViewProps,
 } from './audio'
+import type { DiagnosticsServices } from './diagnostics'
 import type { ResponseHeaders } from './fetchHeaders'
 import type { FileSystem, KeyValueStorage, SqlDatabase } from './storage'
 import type { VideoViewProps } from './video'
 
 /** Everything that the app needs from the platform. Each entry point passes its own implementation to `App`. */
-export type Services = {
+export type Services = DiagnosticsServices & {
   openNotesDatabase: () => SqlDatabase
   keyValueStorage: KeyValueStorage
   fileSystem: FileSystem
@@ -20,6 +21,8 @@ export type Services = {
   microphonePermission: MicrophonePermission
   VideoView: ComponentType<VideoViewProps>
   VoiceNoteView: ComponentType<VoiceNoteViewProps>
+  /** Opens the system share sheet. Dismissing it is not an error. */
+  shareText: (text: string) => Promise<void>
   triggerHaptic: () => void
   hideSplash: () => Promise<void>
 }

@@ -1,8 +1,8 @@
-export interface Diagnostics {
-  recordError(error: unknown): void
-}
+import type { EventName, EventProps } from './eventRegistry'
 
-export const consoleDiagnostics: Diagnostics = {
-  // eslint-disable-next-line no-console -- The console is the only destination of handled errors.
-  recordError: (error) => console.info(error),
+/** Both functions return at once, never throw, and do nothing without the user's consent. */
+export interface Diagnostics {
+  track: <Name extends EventName>(name: Name, props: EventProps<Name>) => void
+  /** Accepts any thrown value. */
+  recordError: (error: unknown) => void
 }

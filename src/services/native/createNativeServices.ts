@@ -1,10 +1,15 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage'
+import { Share } from 'react-native'
 import BootSplash from 'react-native-bootsplash'
 import HapticFeedback from 'react-native-haptic-feedback'
+import { DIAGNOSTICS_ENDPOINT } from '@/config'
 import { fetchHeaders } from '../fetchHeaders'
 import type { Services } from '../services'
+import { addUncaughtErrorListener } from './addUncaughtErrorListener'
 import { audioSession } from './audioSession'
+import { diagnosticsStorage } from './diagnosticsStorage'
 import { fileSystem } from './fileSystem'
+import { getAppInfo } from './getAppInfo'
 import { microphonePermission } from './microphonePermission'
 import { createRecorder } from './recorder'
 import { openSqlDatabase } from './sqlDatabase'
@@ -22,6 +27,13 @@ export function createNativeServices(): Services {
     microphonePermission,
     VideoView,
     VoiceNoteView,
+    appInfo: getAppInfo(),
+    diagnosticsEndpoint: DIAGNOSTICS_ENDPOINT,
+    diagnosticsStorage,
+    addUncaughtErrorListener,
+    async shareText(message) {
+      await Share.share({ message })
+    },
     triggerHaptic: () => HapticFeedback.trigger('impactMedium'),
     hideSplash: () => BootSplash.hide({ fade: true }),
   }

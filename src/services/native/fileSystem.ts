@@ -1,7 +1,7 @@
 import RNFS from 'react-native-fs'
 import type { FileSystem } from '../storage'
 
-function getAbsolutePath(path: string): string {
+export function getAbsolutePath(path: string): string {
   return `${RNFS.DocumentDirectoryPath}/${path}`
 }
 
