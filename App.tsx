@@ -1,16 +1,13 @@
-import { QueryClientProvider } from '@tanstack/react-query'
 import type { ReactNode } from 'react'
+import { ErrorBoundary } from 'react-error-boundary'
 import { StatusBar, StyleSheet } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
-import { SheetHost } from '@/components/SheetHost'
 import { colors } from '@/components/theme'
 import { ToastHost } from '@/components/Toast'
-import { PlaybackHost } from '@/features/playback/PlaybackHost'
-import { RuntimeProvider } from '@/features/runtime/RuntimeContext'
 import { useStartup } from '@/features/runtime/useStartup'
-import { RecordingPanel } from '@/features/snaps/RecordingPanel'
-import { AppNavigator } from '@/navigation/AppNavigator'
+import { AppShell } from '@/navigation/AppShell'
+import { CrashScreen } from '@/screens/CrashScreen'
 import { StartupFailureScreen } from '@/screens/StartupFailureScreen'
 import type { Services } from '@/services/services'
 import { ServicesProvider } from '@/services/ServicesContext'
@@ -18,36 +15,28 @@ import { ServicesProvider } from '@/services/ServicesContext'
 type AppProps = { services: Services }
 
 export function App({ services }: AppProps): ReactNode {
+  const { state, diagnostics, loadRuntime } = useStartup(services)
+
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>
         <StatusBar barStyle="light-content" />
-        <ServicesProvider value={services}>
-          <AppContent services={services} />
-        </ServicesProvider>
-        <ToastHost />
+        <ErrorBoundary
+          FallbackComponent={CrashScreen}
+          onError={(error) =>
+            diagnostics.recordErrorWithOrigin(error, 'render')
+          }
+        >
+          <ServicesProvider value={services}>
+            {state.status === 'ready' && <AppShell runtime={state.runtime} />}
+            {state.status === 'failed' && (
+              <StartupFailureScreen error={state.error} onRetry={loadRuntime} />
+            )}
+          </ServicesProvider>
+          <ToastHost />
+        </ErrorBoundary>
       </SafeAreaProvider>
     </GestureHandlerRootView>
-  )
-}
-
-function AppContent({ services }: AppProps): ReactNode {
-  const { result, retry } = useStartup(services)
-
-  if (!result) return null
-  if ('error' in result)
-    return <StartupFailureScreen error={result.error} onRetry={retry} />
-  return (
-    <RuntimeProvider value={result.runtime}>
-      <QueryClientProvider client={result.runtime.queryClient}>
-        <RecordingPanel>
-          <SheetHost>
-            <AppNavigator />
-            <PlaybackHost />
-          </SheetHost>
-        </RecordingPanel>
-      </QueryClientProvider>
-    </RuntimeProvider>
   )
 }
 

@@ -52,3 +52,35 @@ body {
   /* Unlike `overflow: hidden`, this cannot be scrolled by focusing an off-screen control. */
   contain: strict;
 }
+
+#share-sheet {
+  width: 320px;
+  padding: 20px;
+  border: 0;
+  border-radius: 20px;
+  background: #22252d;
+  color: #f4f5f7;
+  font-family: Figtree-Bold;
+
+  &::backdrop {
+    background: rgb(0 0 0 / 60%);
+  }
+
+  pre {
+    max-height: 50dvh;
+    overflow: auto;
+    font-size: 12px;
+    white-space: pre-wrap;
+    overflow-wrap: anywhere;
+  }
+
+  button {
+    width: 100%;
+    height: 44px;
+    border: 0;
+    border-radius: 22px;
+    background: #ffb627;
+    color: #1a1200;
+    font: inherit;
+  }
+}

@@ -16,6 +16,11 @@
   <body>
     <main class="phone"><div id="app"></div></main>
     <aside id="sidebar"></aside>
+    <dialog id="share-sheet" aria-label="Share sheet">
+      On a phone, the share sheet opens with:
+      <pre></pre>
+      <form method="dialog"><button>Done</button></form>
+    </dialog>
     <script type="module" src="./main.tsx"></script>
   </body>
 </html>

@@ -7,7 +7,8 @@ import {
   createFakeAudioSession,
   createFakeMicrophonePermission,
 } from './fakes/audio'
-import { createFakeDatabase } from './fakes/database'
+import { createFakeDatabase, type FakeDatabase } from './fakes/database'
+import { createFakeDiagnosticsServices } from './fakes/diagnostics'
 import { createFakeFileSystem, type FakeFile } from './fakes/fileSystem'
 import { createFakeRecorder } from './fakes/recorder'
 import { createFakeView } from './fakes/view'
@@ -16,6 +17,7 @@ import { createFakeView } from './fakes/view'
 async function createStorage() {
   return {
     database: await createFakeDatabase(),
+    diagnosticsDatabase: null as FakeDatabase | null,
     files: new Map<string, FakeFile>(),
     keyValues: new Map<string, string>(),
   }
@@ -39,6 +41,7 @@ export async function createTestDevice(
   )
 
   const services = {
+    ...createFakeDiagnosticsServices(storage),
     openNotesDatabase: () => storage.database,
     keyValueStorage: {
       getItem: jest.fn(
@@ -59,6 +62,7 @@ export async function createTestDevice(
     microphonePermission: createFakeMicrophonePermission(),
     VideoView: videoView.Component,
     VoiceNoteView: voiceNoteView.Component,
+    shareText: jest.fn<Promise<void>, [string]>(async () => {}),
     triggerHaptic: jest.fn(),
     hideSplash: jest.fn(async () => {}),
   } satisfies Services

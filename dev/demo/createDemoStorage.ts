@@ -89,7 +89,7 @@ async function seedProject(
 }
 
 export async function createDemoStorage(): Promise<PreviewStorage> {
-  const storage = await createMemoryStorage()
+  const storage = createMemoryStorage()
   const database = storage.openNotesDatabase()
   const context: SeedContext = {
     database,

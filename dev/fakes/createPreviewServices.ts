@@ -1,15 +1,18 @@
 import { fetchHeaders } from '@/services/fetchHeaders'
 import type { Services } from '@/services/services'
 import { audioSession } from './audioSession'
+import { diagnosticsServices } from './diagnostics'
 import { createFileSystem } from './fileSystem'
 import { microphonePermission } from './microphonePermission'
 import { createRecorder } from './recorder'
+import { shareText } from './shareText'
 import type { PreviewStorage } from './storage'
 import { VideoView } from './VideoView'
 import { VoiceNoteView } from './VoiceNoteView'
 
 export function createPreviewServices(storage: PreviewStorage): Services {
   return {
+    ...diagnosticsServices,
     openNotesDatabase: storage.openNotesDatabase,
     keyValueStorage: storage.keyValueStorage,
     fileSystem: createFileSystem(storage.fileStore),
@@ -19,6 +22,7 @@ export function createPreviewServices(storage: PreviewStorage): Services {
     microphonePermission,
     VideoView,
     VoiceNoteView,
+    shareText,
     triggerHaptic: () => {},
     hideSplash: async () => {},
   }

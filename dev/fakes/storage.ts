@@ -1,5 +1,4 @@
 import type { KeyValueStorage, SqlDatabase } from '@/services/storage'
-import { wrapWasmDatabase } from '../sqliteWasm'
 import {
   createMemoryFileStore,
   openCacheFileStore,
@@ -9,7 +8,7 @@ import {
   createMemoryKeyValueStorage,
   localKeyValueStorage,
 } from './keyValueStorage'
-import { loadSqlite } from './sqlite'
+import { openLocalStorageDatabase, openMemoryDatabase } from './sqlite'
 
 export type PreviewStorage = {
   openNotesDatabase: () => SqlDatabase
@@ -18,19 +17,16 @@ export type PreviewStorage = {
 }
 
 export async function openPersistentStorage(): Promise<PreviewStorage> {
-  const sqlite = await loadSqlite()
   return {
-    openNotesDatabase: () =>
-      wrapWasmDatabase(new sqlite.oo1.JsStorageDb('local')),
+    openNotesDatabase: openLocalStorageDatabase,
     keyValueStorage: localKeyValueStorage,
     fileStore: await openCacheFileStore(),
   }
 }
 
-export async function createMemoryStorage(): Promise<PreviewStorage> {
-  const sqlite = await loadSqlite()
+export function createMemoryStorage(): PreviewStorage {
   // Each `:memory:` connection is a separate database, so all callers share one.
-  const database = wrapWasmDatabase(new sqlite.oo1.DB(':memory:'))
+  const database = openMemoryDatabase()
   return {
     openNotesDatabase: () => database,
     keyValueStorage: createMemoryKeyValueStorage(),

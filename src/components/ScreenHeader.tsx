@@ -5,11 +5,12 @@ import { t } from '@/i18n'
 import { IconButton } from './IconButton'
 import { sizes, spacing } from './theme'
 import { ThemedText } from './ThemedText'
+import { useIsLandscape } from './useIsLandscape'
 
 type ScreenHeaderProps = {
   /** Centred between the back button and the actions. */
   title?: string
-  /** Shown below the bar. */
+  /** Shown below the bar, or inside it in landscape. */
   largeTitle?: string
   actions?: ReactNode
 }
@@ -20,6 +21,8 @@ export function ScreenHeader({
   actions,
 }: ScreenHeaderProps): ReactNode {
   const navigation = useNavigation()
+  const isLandscape = useIsLandscape()
+  const barTitle = isLandscape ? (title ?? largeTitle) : title
   return (
     <>
       <View style={styles.bar}>
@@ -31,7 +34,7 @@ export function ScreenHeader({
             onPress={() => navigation.goBack()}
           />
         </View>
-        {title !== undefined && (
+        {barTitle !== undefined && (
           <ThemedText
             role="heading"
             variant="bodyStrong"
@@ -39,12 +42,12 @@ export function ScreenHeader({
             numberOfLines={1}
             style={styles.title}
           >
-            {title}
+            {barTitle}
           </ThemedText>
         )}
         <View style={[styles.side, styles.actions]}>{actions}</View>
       </View>
-      {largeTitle !== undefined && (
+      {largeTitle !== undefined && !isLandscape && (
         <ThemedText role="heading" variant="display" style={styles.largeTitle}>
           {largeTitle}
         </ThemedText>

@@ -3,9 +3,12 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import type { ReactNode } from 'react'
 import { colors } from '@/components/theme'
 import { playerTransitionListeners } from '@/features/playback/videoFrame'
+import { useRuntime } from '@/features/runtime/RuntimeContext'
+import { CollectedDataScreen } from '@/screens/CollectedDataScreen'
 import { HomeScreen } from '@/screens/HomeScreen'
 import { NoteDetailScreen } from '@/screens/NoteDetailScreen'
 import { PlayerScreen } from '@/screens/PlayerScreen'
+import { SettingsScreen } from '@/screens/SettingsScreen'
 import type { RouteParams } from './routes'
 
 const Stack = createNativeStackNavigator<RouteParams>()
@@ -16,9 +19,16 @@ const navigationTheme = {
 }
 
 export function AppNavigator(): ReactNode {
+  const { diagnostics } = useRuntime()
   return (
     <NavigationContainer theme={navigationTheme}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenListeners={({ route }) => ({
+          focus: () =>
+            diagnostics.track('screen_viewed', { screen: route.name }),
+        })}
+      >
         <Stack.Screen name="Home" component={HomeScreen} />
         <Stack.Screen
           name="Player"
@@ -28,6 +38,8 @@ export function AppNavigator(): ReactNode {
           options={{ fullScreenGestureEnabled: false }}
         />
         <Stack.Screen name="NoteDetail" component={NoteDetailScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="CollectedData" component={CollectedDataScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   )

@@ -8,6 +8,8 @@ export type RouteParams = {
   /** Shows the media that `PlaybackController` has open. */
   Player: undefined
   NoteDetail: { snapId: string }
+  Settings: undefined
+  CollectedData: undefined
 }
 
 export type AppNavigation = NativeStackNavigationProp<RouteParams>

@@ -1,14 +1,17 @@
 import type { ReactNode } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
+import { IconButton } from '@/components/IconButton'
 import { Logo } from '@/components/Logo'
 import { Screen } from '@/components/Screen'
 import { spacing } from '@/components/theme'
 import { ThemedText } from '@/components/ThemedText'
 import { t } from '@/i18n'
+import type { ScreenProps } from '@/navigation/routes'
+import { ConsentCard } from './home/components/ConsentCard'
 import { LinkForm } from './home/components/LinkForm'
 import { RecentProjects } from './home/components/RecentProjects'
 
-export function HomeScreen(): ReactNode {
+export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
   return (
     <Screen>
       <ScrollView
@@ -26,8 +29,15 @@ export function HomeScreen(): ReactNode {
           >
             {t('appName')}
           </ThemedText>
+          <IconButton
+            icon="settings"
+            background="surface"
+            label={t('settings.title')}
+            onPress={() => navigation.navigate('Settings')}
+          />
         </View>
         <LinkForm />
+        <ConsentCard />
         <RecentProjects />
       </ScrollView>
     </Screen>

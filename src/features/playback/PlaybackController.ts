@@ -78,6 +78,12 @@ export class PlaybackController {
     })
   }
 
+  close(): void {
+    this.savePosition()
+    this.store.setState(CLOSED_STATE)
+    void this.audioFocus.release('media')
+  }
+
   /** Loads the media again and continues at the same position. */
   reload(): void {
     this.store.setState({
@@ -171,6 +177,11 @@ export class PlaybackController {
     const mediaKind = hasVideo ? 'video' : 'audio'
     const media = { ...pendingMedia, durationSec, mediaKind } as const
     this.store.setState({ media, loadStatus: 'ready' })
+    this.core.diagnostics.track('media_opened', {
+      sourceType: media.sourceType,
+      mediaKind,
+      isLive: durationSec === null,
+    })
     // Playback continues after a failed write. SNAP writes the project again and reports a failure.
     this.core.repository.projects
       .upsert(media)
@@ -201,6 +212,13 @@ export class PlaybackController {
   }
 
   private handleFailure(failure: MediaFailure): void {
+    const { media, loadStatus } = this.state
+    if (!media) return
+    this.core.diagnostics.track('media_failed', {
+      sourceType: media.sourceType,
+      cause: failure,
+      hadLoaded: loadStatus === 'ready',
+    })
     this.savePosition()
     this.store.setState({
       loadStatus: 'failed',

@@ -18,6 +18,8 @@ const prefsSchema = z.object({
   snapButtonX: fractionSchema.catch(1),
   snapButtonY: fractionSchema.catch(1),
   diagnosticsEnabled: z.boolean().catch(false),
+  hasSavedSnap: z.boolean().catch(false),
+  hasAnsweredConsent: z.boolean().catch(false),
 })
 type Prefs = z.infer<typeof prefsSchema>
 

@@ -1,11 +1,14 @@
 import { Mutex } from 'async-mutex'
 import { createStore } from 'zustand'
+import type { EventProps } from '@/features/diagnostics/eventRegistry'
 import type { CoreDependencies } from '@/features/runtime/runtime'
 import type { VoiceNote } from '@/types/models'
 import { getSegmentDirectory, joinRecording } from './recordingFiles'
 import type { StopReason, VoiceRecorder } from './VoiceRecorder'
 
 export type RecordingNotice = Exclude<StopReason, 'user'> | 'tooShort'
+
+type RecordingOutcome = EventProps<'recording_ended'>['outcome']
 
 type RecordingState = {
   /** In `unjoined`, the segments are the only copy of the audio, and `stop` tries to join them again. */
@@ -72,6 +75,7 @@ export class Recording {
       } catch (error) {
         const notice = await this.voiceRecorder.classifyError(error)
         this.store.setState({ status: previousStatus, notice })
+        this.trackEnd('failed', notice)
       }
     })
   }
@@ -79,20 +83,24 @@ export class Recording {
   /** Ends the recording and passes its audio to `onRecorded`. A repeated call does nothing. */
   stop(reason: StopReason = 'user'): Promise<void> {
     return this.mutex.runExclusive(async () => {
-      if (this.status === 'unjoined') return this.joinSegments(null)
+      if (this.status === 'unjoined') await this.joinSegments(null)
       if (this.status !== 'recording') return
 
       this.store.setState({ status: 'stopping' })
       const { levels, failure } = await this.voiceRecorder.stop()
       this.levels = levels
-      await this.joinSegments(reason === 'user' ? failure : reason)
+      const notice = reason === 'user' ? failure : reason
+      this.trackEnd(await this.joinSegments(notice), notice ?? 'user')
     })
   }
 
   /** Ends the recording and removes its segments. */
   discard(): Promise<void> {
     return this.mutex.runExclusive(async () => {
-      if (this.status === 'recording') await this.voiceRecorder.stop()
+      if (this.status === 'recording') {
+        await this.voiceRecorder.stop()
+        this.trackEnd('discarded', 'user')
+      }
       this.store.setState({ status: 'discarded', notice: null })
       await this.removeSegments().catch(this.core.diagnostics.recordError)
     })
@@ -106,7 +114,9 @@ export class Recording {
     })
   }
 
-  private async joinSegments(notice: RecordingNotice | null): Promise<void> {
+  private async joinSegments(
+    notice: RecordingNotice | null
+  ): Promise<RecordingOutcome> {
     this.store.setState({ status: 'stopping' })
     try {
       const voiceNote = await joinRecording(
@@ -115,19 +125,28 @@ export class Recording {
         this.levels
       )
       if (!voiceNote) {
-        return this.store.setState({
-          status: 'idle',
-          notice: notice ?? 'tooShort',
-        })
+        this.store.setState({ status: 'idle', notice: notice ?? 'tooShort' })
+        return this.hasFailed ? 'failed' : 'tooShort'
       }
       if (await this.onRecorded(voiceNote)) {
         await this.removeSegments().catch(this.core.diagnostics.recordError)
       }
       this.store.setState({ status: 'saved', notice })
+      return 'saved'
     } catch (error) {
       const failure = await this.voiceRecorder.classifyError(error)
       this.store.setState({ status: 'unjoined', notice: failure })
+      return 'failed'
     }
+  }
+
+  private trackEnd(outcome: RecordingOutcome, stopReason: StopReason): void {
+    const durationSec = this.voiceRecorder.store.getState().elapsedSec
+    this.core.diagnostics.track('recording_ended', {
+      outcome,
+      stopReason,
+      durationSec,
+    })
   }
 
   private removeSegments(): Promise<void> {

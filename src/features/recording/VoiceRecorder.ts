@@ -52,11 +52,18 @@ export class VoiceRecorder {
   }
 
   async requestPermission(): Promise<boolean> {
+    const previousStatus = this.store.getState().microphoneStatus
     const microphoneStatus =
       await this.core.services.microphonePermission.request()
-    this.wasRequestDenied = microphoneStatus === 'denied'
+    const isGranted = microphoneStatus === 'granted'
+    if (microphoneStatus !== previousStatus) {
+      this.core.diagnostics.track('microphone_permission_answered', {
+        isGranted,
+      })
+    }
+    this.wasRequestDenied = !isGranted
     this.store.setState({ microphoneStatus })
-    return microphoneStatus === 'granted'
+    return isGranted
   }
 
   openSystemSettings(): void {

@@ -15,7 +15,8 @@ export function createQueryClient({
 }: CoreDependencies): QueryClient {
   const queryClient = new QueryClient({
     queryCache: new QueryCache({
-      onError: (error) => diagnostics.recordError(error),
+      // Only repository queries have `meta`. Recording a failed read of the diagnostics queue would cause another read.
+      onError: (error, { meta }) => meta && diagnostics.recordError(error),
     }),
     defaultOptions: {
       // The data is local. The default `networkMode` would pause reads offline.

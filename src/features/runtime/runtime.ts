@@ -1,6 +1,8 @@
 import type { QueryClient } from '@tanstack/react-query'
 import { AudioFocus } from '@/features/audioFocus/AudioFocus'
+import { ConsentController } from '@/features/diagnostics/ConsentController'
 import type { Diagnostics } from '@/features/diagnostics/diagnostics'
+import type { DiagnosticsController } from '@/features/diagnostics/DiagnosticsController'
 import { PlaybackController } from '@/features/playback/PlaybackController'
 import { loadPrefs, type PrefsController } from '@/features/prefs/prefs'
 import { VoiceRecorder } from '@/features/recording/VoiceRecorder'
@@ -14,12 +16,14 @@ export type CoreDependencies = {
   services: Services
   repository: Repository
   diagnostics: Diagnostics
+  prefs: PrefsController
 }
 
 /** The state and controllers that live outside React, for as long as the app runs. */
 export type Runtime = CoreDependencies & {
   queryClient: QueryClient
-  prefs: PrefsController
+  diagnostics: DiagnosticsController
+  consent: ConsentController
   audioFocus: AudioFocus
   playback: PlaybackController
   voiceRecorder: VoiceRecorder
@@ -28,18 +32,22 @@ export type Runtime = CoreDependencies & {
 
 export async function createRuntime(
   services: Services,
-  diagnostics: Diagnostics
+  diagnostics: DiagnosticsController
 ): Promise<Runtime> {
   const prefs = await loadPrefs(services.keyValueStorage, diagnostics)
+  const consent = new ConsentController(diagnostics, prefs)
+  // Not awaited, so a diagnostics fault cannot delay the launch.
+  consent.applyStoredConsent().catch(diagnostics.recordError)
+
   const repository = await openRepository(services.openNotesDatabase())
-  const core = { services, repository, diagnostics }
+  const core = { services, repository, diagnostics, prefs }
   const audioFocus = new AudioFocus(services.audioSession, diagnostics)
   const voiceRecorder = new VoiceRecorder(core, audioFocus)
 
   return {
     ...core,
     queryClient: createQueryClient(core),
-    prefs,
+    consent,
     audioFocus,
     playback: new PlaybackController(core, audioFocus),
     voiceRecorder,

@@ -22,23 +22,30 @@ type SnapEditorState = {
 export class SnapEditor {
   readonly store: StoreApi<SnapEditorState>
   readonly recording: Recording
+  readonly snap: SnapInput
+  readonly project: ProjectInput
+  isDeleted = false
   private readonly mutex = new Mutex()
   /** The audio files that this snap owns. A replaced file stays until its replacement is stored. */
   private readonly audioPaths = new Set<string>()
   private autosaveTimer: ReturnType<typeof setTimeout> | undefined
-  private isDeleted = false
 
-  /** With `newSnapProject`, the first write inserts `snap` into that project. */
+  /** Unless `isStored`, the first write inserts `snap` into `project`. */
   constructor(
     private readonly core: CoreDependencies,
     voiceRecorder: VoiceRecorder,
-    readonly snap: SnapInput,
-    private readonly newSnapProject?: ProjectInput
+    {
+      snap,
+      project,
+      isStored,
+    }: { snap: SnapInput; project: ProjectInput; isStored: boolean }
   ) {
+    this.snap = snap
+    this.project = project
     const note = { text: snap.text, voiceNote: snap.voiceNote }
     this.store = createStore<SnapEditorState>(() => ({
       note,
-      storedNote: newSnapProject ? null : note,
+      storedNote: isStored ? note : null,
       failure: null,
     }))
     this.recording = new Recording(core, voiceRecorder, snap.id, (voiceNote) =>
@@ -69,11 +76,8 @@ export class SnapEditor {
       const { snaps } = this.core.repository
       const { note, storedNote } = this.store.getState()
       if (this.isDeleted || note === storedNote) return
-      if (!storedNote && this.newSnapProject) {
-        await snaps.insert(this.newSnapProject, { ...this.snap, ...note })
-      } else {
-        await snaps.updateNote(this.snap.id, note)
-      }
+      if (storedNote) await snaps.updateNote(this.snap.id, note)
+      else await snaps.insert(this.project, { ...this.snap, ...note })
       this.store.setState({ storedNote: note })
       await this.removeAudioExcept([note, this.store.getState().note])
     })

@@ -42,7 +42,11 @@ export class SnapPanelController {
       pageTitle: null,
       createdAt: new Date().toISOString(),
     }
-    const editor = new SnapEditor(this.core, this.voiceRecorder, snap, project)
+    const editor = new SnapEditor(this.core, this.voiceRecorder, {
+      snap,
+      project,
+      isStored: false,
+    })
     this.store.setState({ editor })
     await editor.writeNote()
   }
@@ -82,6 +86,27 @@ export class SnapPanelController {
     this.isBusy = true
     const canClose = await operation(editor)
     this.isBusy = false
-    if (canClose) this.store.setState({ editor: null })
+    if (!canClose) return
+    this.store.setState({ editor: null })
+    this.recordOutcome(editor)
+  }
+
+  private recordOutcome({
+    isDeleted,
+    project: { sourceType },
+    store,
+  }: SnapEditor): void {
+    const { diagnostics, prefs } = this.core
+    if (isDeleted) return diagnostics.track('snap_discarded', { sourceType })
+
+    const { text, voiceNote } = store.getState().note
+    diagnostics.track('snap_saved', {
+      sourceType,
+      hasVoiceNote: voiceNote !== null,
+      hasText: text !== '',
+    })
+    if (!prefs.store.getState().hasSavedSnap) {
+      prefs.update({ hasSavedSnap: true }).catch(diagnostics.recordError)
+    }
   }
 }

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react'
 import { showToast } from '@/components/Toast'
 import { useRuntime } from '@/features/runtime/RuntimeContext'
 import { t } from '@/i18n'
-import type { Snap } from '@/types/models'
+import type { Project, Snap } from '@/types/models'
 import { SnapEditor } from './SnapEditor'
 
 async function saveAndReport(editor: SnapEditor): Promise<void> {
@@ -14,10 +14,15 @@ async function saveAndReport(editor: SnapEditor): Promise<void> {
 }
 
 /** Edits a stored snap. Unmounting stops a recording and saves pending changes. */
-export function useSnapEditor(snap: Snap): SnapEditor {
+export function useSnapEditor(snap: Snap, project: Project): SnapEditor {
   const runtime = useRuntime()
   const [editor] = useState(
-    () => new SnapEditor(runtime, runtime.voiceRecorder, snap)
+    () =>
+      new SnapEditor(runtime, runtime.voiceRecorder, {
+        snap,
+        project,
+        isStored: true,
+      })
   )
   useEffect(() => () => void saveAndReport(editor), [editor])
   return editor

@@ -59,7 +59,10 @@ export function LinkForm(): ReactNode {
 
     setIsResolving(false)
     if (!result || !navigation.isFocused()) return
-    if (result.failure) return setResolution(result)
+    if (result.failure) {
+      runtime.diagnostics.track('link_rejected', { cause: result.failure })
+      return setResolution(result)
+    }
     Keyboard.dismiss()
     submittedSourceKey.current = result.link.source.sourceKey
     await openSource(result.link.source, { startSec: result.link.startSec })

@@ -12,6 +12,7 @@ import { sizes, spacing } from '@/components/theme'
 import { useIsLandscape } from '@/components/useIsLandscape'
 import { getArtworkColors } from '@/features/projects/getArtworkColors'
 import { useOpenSource } from '@/features/projects/useOpenSource'
+import { useRuntime } from '@/features/runtime/RuntimeContext'
 import { DeleteSnapSheet } from '@/features/snaps/DeleteSnapSheet'
 import { NoteTextField } from '@/features/snaps/NoteTextField'
 import { SaveFailureNotice } from '@/features/snaps/SaveFailureNotice'
@@ -25,10 +26,11 @@ import { VoiceNoteSection } from './VoiceNoteSection'
 type NoteDetailProps = { snap: Snap; project: Project }
 
 export function NoteDetail({ snap, project }: NoteDetailProps): ReactNode {
+  const { diagnostics } = useRuntime()
   const navigation = useNavigation()
   const { openSheet } = useSheet()
   const openSource = useOpenSource()
-  const editor = useSnapEditor(snap)
+  const editor = useSnapEditor(snap, project)
   const isLandscape = useIsLandscape()
   useUnsavedNoteGuard(editor)
 
@@ -47,14 +49,20 @@ export function NoteDetail({ snap, project }: NoteDetailProps): ReactNode {
     )
   }
 
+  function jumpToMoment(): void {
+    diagnostics.track('snap_jumped_to', {
+      sourceType: project.sourceType,
+      trigger: 'note',
+    })
+    void openSource(project, { startSec: snap.timeSec, closesScreen: true })
+  }
+
   const summary = <NoteSummary snap={snap} project={project} />
   const jumpButton = (
     <Button
       icon="play"
       label={t('note.jump')}
-      onPress={() =>
-        openSource(project, { startSec: snap.timeSec, closesScreen: true })
-      }
+      onPress={jumpToMoment}
       style={styles.jumpButton}
     />
   )

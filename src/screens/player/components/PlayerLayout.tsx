@@ -94,7 +94,10 @@ export function PlayerLayout({ media }: PlayerLayoutProps): ReactNode {
             <TransportControls />
           </View>
           <View style={styles.fill}>
-            <PlayerTimeline query={timelineQuery} />
+            <PlayerTimeline
+              query={timelineQuery}
+              sourceType={media.sourceType}
+            />
             <SnapButton />
           </View>
         </View>

@@ -11,12 +11,18 @@ import { Timeline } from '@/features/snaps/Timeline'
 import type { TimelineActions } from '@/features/snaps/TimelineRow'
 import { t } from '@/i18n'
 import type { AppNavigation } from '@/navigation/routes'
-import type { TimelineEntry } from '@/types/models'
+import type { SourceType, TimelineEntry } from '@/types/models'
 
-type PlayerTimelineProps = { query: UseQueryResult<TimelineEntry[]> }
+type PlayerTimelineProps = {
+  query: UseQueryResult<TimelineEntry[]>
+  sourceType: SourceType
+}
 
-export function PlayerTimeline({ query }: PlayerTimelineProps): ReactNode {
-  const { playback } = useRuntime()
+export function PlayerTimeline({
+  query,
+  sourceType,
+}: PlayerTimelineProps): ReactNode {
+  const { diagnostics, playback } = useRuntime()
   const navigation = useNavigation<AppNavigation>()
   const isLandscape = useIsLandscape()
   const canSeek = usePlaybackState((state) => state.loadStatus === 'ready')
@@ -29,15 +35,19 @@ export function PlayerTimeline({ query }: PlayerTimelineProps): ReactNode {
     function openNote({ id }: TimelineEntry): void {
       navigation.navigate('NoteDetail', { snapId: id })
     }
+    function seekToSnap({ timeSec }: TimelineEntry): void {
+      diagnostics.track('snap_jumped_to', { sourceType, trigger: 'timeline' })
+      playback.seek(timeSec)
+    }
     return {
-      onPress: canSeek ? ({ timeSec }) => playback.seek(timeSec) : openNote,
+      onPress: canSeek ? seekToSnap : openNote,
       secondary: {
         icon: 'chevron-right',
         label: t('timeline.openNote'),
         onPress: openNote,
       },
     }
-  }, [canSeek, navigation, playback])
+  }, [canSeek, diagnostics, navigation, playback, sourceType])
 
   return (
     <View style={styles.timeline}>

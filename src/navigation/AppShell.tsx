@@ -1,0 +1,40 @@
+import { QueryClientProvider } from '@tanstack/react-query'
+import { useEffect, type ReactNode } from 'react'
+import { SheetHost } from '@/components/SheetHost'
+import { PlaybackHost } from '@/features/playback/PlaybackHost'
+import type { Runtime } from '@/features/runtime/runtime'
+import { RuntimeProvider } from '@/features/runtime/RuntimeContext'
+import { RecordingPanel } from '@/features/snaps/RecordingPanel'
+import { AppNavigator } from './AppNavigator'
+
+type AppShellProps = { runtime: Runtime }
+
+/** Stacks the app's layers, from the bottom: screens, video, sheets, Recording panel. */
+export function AppShell({ runtime }: AppShellProps): ReactNode {
+  const { diagnostics, playback, snapPanel, queryClient } = runtime
+
+  useEffect(() => void diagnostics.handleFirstRender(), [diagnostics])
+
+  // The shell unmounts when the error boundary catches an error or Android destroys the activity.
+  // No control is left to stop the microphone or the media, so both stop and the draft is saved.
+  useEffect(
+    () => () => {
+      void snapPanel.save()
+      playback.close()
+    },
+    [playback, snapPanel]
+  )
+
+  return (
+    <RuntimeProvider value={runtime}>
+      <QueryClientProvider client={queryClient}>
+        <RecordingPanel>
+          <SheetHost>
+            <AppNavigator />
+            <PlaybackHost />
+          </SheetHost>
+        </RecordingPanel>
+      </QueryClientProvider>
+    </RuntimeProvider>
+  )
+}
