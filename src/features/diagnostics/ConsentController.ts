@@ -1,10 +1,10 @@
-import { Mutex } from 'async-mutex'
 import type { PrefsController } from '@/features/prefs/prefs'
 import type { DiagnosticsController } from './DiagnosticsController'
 
 /** Keeps diagnostics in step with the stored consent. They are never enabled unless the prefs say so. */
 export class ConsentController {
-  private readonly mutex = new Mutex()
+  /** The latest answer, which overrides a call that is still waiting for storage. */
+  private hasRefused = false
 
   constructor(
     private readonly diagnostics: DiagnosticsController,
@@ -20,23 +20,28 @@ export class ConsentController {
   }
 
   /** Either answer starts by deleting the queue, so an install id never outlasts the consent that created it. */
-  setIsEnabled(diagnosticsEnabled: boolean): Promise<void> {
-    return this.mutex.runExclusive(async () => {
-      const deletion = this.diagnostics.disable()
-      // A refusal is stored even when the deletion fails. The next launch then retries it.
-      if (diagnosticsEnabled) await deletion
-      await Promise.all([
-        deletion,
-        this.prefs.update({ diagnosticsEnabled, hasAnsweredConsent: true }),
-      ])
-      if (diagnosticsEnabled) void this.diagnostics.enable()
-    })
+  async setIsEnabled(isEnabled: boolean): Promise<void> {
+    this.hasRefused = !isEnabled
+    const deletion = this.diagnostics.disable()
+    // A refusal is stored even when the deletion fails or never settles. The next launch then retries it.
+    if (isEnabled) await deletion
+    await Promise.all([
+      deletion,
+      this.prefs.update({
+        diagnosticsEnabled: !this.hasRefused,
+        hasAnsweredConsent: true,
+      }),
+    ])
+    this.enableIfAllowed()
   }
 
   /** Deletes every event and replaces the install id. */
   deleteEvents(): Promise<void> {
-    return this.mutex.runExclusive(() =>
-      this.diagnostics.disable().finally(() => this.applyStoredConsent())
-    )
+    return this.diagnostics.disable().finally(() => this.enableIfAllowed())
+  }
+
+  private enableIfAllowed(): void {
+    const { diagnosticsEnabled } = this.prefs.store.getState()
+    if (diagnosticsEnabled && !this.hasRefused) void this.diagnostics.enable()
   }
 }

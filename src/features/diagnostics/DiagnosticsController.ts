@@ -59,9 +59,10 @@ export class DiagnosticsController implements Diagnostics {
   async disable(): Promise<void> {
     this.session?.close().catch(ignoreFault)
     this.session = null
-    await this.mutex
-      .runExclusive(() => this.services.diagnosticsStorage.deleteDatabase())
-      .finally(() => this.notifyChange())
+    this.notifyChange()
+    await this.mutex.runExclusive(() =>
+      this.services.diagnosticsStorage.deleteDatabase()
+    )
   }
 
   /** Records the launch, then uploads. Only the first call of a process has an effect. */
@@ -82,10 +83,11 @@ export class DiagnosticsController implements Diagnostics {
     return this.session && this.session.readSnapshot()
   }
 
+  /** At most one flush waits for the storage, however long the storage takes. */
   private scheduleFlush(): void {
     if (this.isFlushScheduled) return
     this.isFlushScheduled = true
-    void Promise.resolve().then(() => {
+    void this.mutex.waitForUnlock().then(() => {
       this.isFlushScheduled = false
       return this.flushEvents()
     })

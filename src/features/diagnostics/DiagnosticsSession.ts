@@ -11,7 +11,7 @@ import { postBatch } from './postBatch'
 import { serializeBatch } from './serializeBatch'
 
 const MAX_BATCH_LENGTH = 50
-const CORRUPTION_PATTERN = /malformed|not a database/
+const CORRUPTION_PATTERN = /malformed|not a database|unsupported file format/
 
 export type QueueSnapshot = { installId: string; events: QueuedEvent[] }
 
@@ -62,7 +62,7 @@ export class DiagnosticsSession {
 
   readSnapshot(): Promise<QueueSnapshot> {
     return this.withQueue(async (queue) => ({
-      installId: queue.installId,
+      installId: await queue.readInstallId(),
       events: await queue.listEvents(),
     }))
   }
@@ -80,7 +80,7 @@ export class DiagnosticsSession {
     ) {
       const batch = await this.withQueue(async (queue) => ({
         appInfo,
-        installId: queue.installId,
+        installId: await queue.readInstallId(),
         events: await queue.claimBatch(MAX_BATCH_LENGTH),
       }))
       const lastSequence = batch.events.at(-1)?.sequence
@@ -96,7 +96,11 @@ export class DiagnosticsSession {
           `acknowledgedSequence must be ${lastSequence}, received ${acknowledgedSequence}`
         )
       }
-      await this.withQueue((queue) => queue.deleteThrough(lastSequence))
+      await this.withQueue(async (queue) => {
+        // A queue that replaced a corrupt one during the request has reused the sequence numbers.
+        if ((await queue.readInstallId()) === batch.installId)
+          await queue.deleteThrough(lastSequence)
+      })
     }
   }
 
@@ -104,7 +108,7 @@ export class DiagnosticsSession {
   close(): Promise<void> {
     this.abortController.abort()
     this.pendingEvents.length = 0
-    return this.mutex.runExclusive(() => this.queue?.close())
+    return this.mutex.runExclusive(() => this.closeQueue())
   }
 
   private findPendingEvent({
@@ -118,29 +122,43 @@ export class DiagnosticsSession {
     )
   }
 
+  /** Replaces a corrupt queue and retries `operation` once. Any other failure, such as a full disk, keeps the stored events. */
   private withQueue<Result>(
     operation: (queue: EventQueue) => Promise<Result>
   ): Promise<Result> {
     return this.mutex.runExclusive(async () => {
       if (this.abortController.signal.aborted)
         throw new Error('The diagnostics session is closed')
-      this.queue ??= await this.openQueue()
-      return operation(this.queue)
+      try {
+        return await operation(this.queue ?? (await this.openQueue()))
+      } catch (error) {
+        if (!CORRUPTION_PATTERN.test(String(error))) throw error
+        this.closeQueue()
+        await this.services.diagnosticsStorage.deleteDatabase()
+        return operation(await this.openQueue())
+      }
     })
   }
 
-  /** Replaces a corrupt queue. Any other failure, such as a full disk, keeps the stored events. */
   private async openQueue(): Promise<EventQueue> {
     const { diagnosticsStorage, appInfo } = this.services
+    const queue = new EventQueue(
+      await diagnosticsStorage.openDatabase(),
+      appInfo
+    )
+    // Assigned before initialization, so a fatal error during launch reaches the tables of the previous launch.
+    this.queue = queue
     try {
-      return await EventQueue.open(
-        await diagnosticsStorage.openDatabase(),
-        appInfo
-      )
+      await queue.initializeDatabase()
+      return queue
     } catch (error) {
-      if (!CORRUPTION_PATTERN.test(String(error))) throw error
-      await diagnosticsStorage.deleteDatabase()
-      return EventQueue.open(await diagnosticsStorage.openDatabase(), appInfo)
+      this.closeQueue()
+      throw error
     }
+  }
+
+  private closeQueue(): void {
+    this.queue?.close()
+    this.queue = null
   }
 }

@@ -52,44 +52,35 @@ const SETUP_STATEMENTS = [
   `CREATE TRIGGER IF NOT EXISTS trimEvents AFTER INSERT ON events BEGIN
     DELETE FROM events WHERE sequence <= NEW.sequence - ${MAX_QUEUE_LENGTH};
   END`,
+  // `PRAGMA quick_check` does not detect a corrupt value, which would make every read fail.
+  'DELETE FROM events WHERE NOT json_valid(props)',
 ]
 
 const INSERT_EVENT = `INSERT INTO events (name, props, hour, version, build, repeatCount) VALUES (?, ?, ?, ?, ?, ?)`
-const EVENT_COLUMNS = 'sequence, name, props, hour, version, build, repeatCount'
-
-function parseRows(rows: EventRow[]): QueuedEvent[] {
-  return rows
-    .map((row) => ({ ...row, props: JSON.parse(row.props) }))
-    .sort((first, second) => first.sequence - second.sequence)
-}
+const SELECT_EVENTS = `SELECT sequence, name, props, hour, version, build, repeatCount FROM events ORDER BY sequence LIMIT ?`
 
 /** The stored events. Every write is one statement, so a fatal error's write never joins an open transaction. */
 export class EventQueue {
-  private constructor(
+  constructor(
     private readonly database: SqlDatabase,
-    private readonly appInfo: AppInfo,
-    readonly installId: string
+    private readonly appInfo: AppInfo
   ) {}
 
-  /** On failure it closes `database`. */
-  static async open(
-    database: SqlDatabase,
-    appInfo: AppInfo
-  ): Promise<EventQueue> {
-    try {
-      for (const statement of SETUP_STATEMENTS)
-        await database.execute(statement)
-      const [check] = await database.execute('PRAGMA quick_check')
-      const [install] = await database.execute<{ id: string }>(
-        'SELECT id FROM install'
-      )
-      if (check?.quick_check !== 'ok' || !install)
-        throw new Error('The diagnostics database is malformed')
-      return new EventQueue(database, appInfo, install.id)
-    } catch (error) {
-      database.close()
-      throw error
-    }
+  /** Creates the schema and the install id unless they exist. Rejects when the database is corrupt. */
+  async initializeDatabase(): Promise<void> {
+    for (const statement of SETUP_STATEMENTS)
+      await this.database.execute(statement)
+    const [check] = await this.database.execute('PRAGMA quick_check')
+    if (check?.quick_check !== 'ok')
+      throw new Error('The database is malformed: quick_check failed')
+  }
+
+  async readInstallId(): Promise<string> {
+    const [install] = await this.database.execute<{ id: string }>(
+      'SELECT id FROM install'
+    )
+    if (!install) throw new Error('The database is malformed: install is empty')
+    return install.id
   }
 
   async append(pendingEvent: PendingEvent): Promise<void> {
@@ -103,21 +94,21 @@ export class EventQueue {
     this.database.executeSync(INSERT_EVENT, this.getInsertParams(pendingEvent))
   }
 
-  async listEvents(): Promise<QueuedEvent[]> {
-    return parseRows(
-      await this.database.execute(`SELECT ${EVENT_COLUMNS} FROM events`)
-    )
+  /** Returns the oldest events first. */
+  async listEvents(limit = MAX_QUEUE_LENGTH): Promise<QueuedEvent[]> {
+    const rows = await this.database.execute<EventRow>(SELECT_EVENTS, [limit])
+    return rows.map((row) => ({ ...row, props: JSON.parse(row.props) }))
   }
 
   /** Returns the oldest events and marks them as sent, so a resent event is identical. */
   async claimBatch(limit: number): Promise<QueuedEvent[]> {
-    const rows = await this.database.execute<EventRow>(
+    // RETURNING would keep the transaction open between rows, where `appendSync` could join it.
+    await this.database.execute(
       `UPDATE events SET wasSent = 1
-       WHERE sequence IN (SELECT sequence FROM events ORDER BY sequence LIMIT ?)
-       RETURNING ${EVENT_COLUMNS}`,
+       WHERE sequence IN (SELECT sequence FROM events ORDER BY sequence LIMIT ?)`,
       [limit]
     )
-    return parseRows(rows)
+    return this.listEvents(limit)
   }
 
   async deleteThrough(sequence: number): Promise<void> {
