@@ -1,6 +1,7 @@
+import type { EventName } from '@/features/diagnostics/eventRegistry'
 import type { ProjectInput, SnapInput, VoiceNote } from '@/types/models'
 import { createId } from '@/utils/createId'
-import type { TestDevice } from './createTestDevice'
+import { createTestDevice, type TestDevice } from './createTestDevice'
 
 export const EPISODE_URL = 'https://podcasts.example.org/episode.mp3'
 
@@ -69,4 +70,32 @@ export async function readSnaps({ storage, repository }: TestDevice) {
   return Promise.all(
     rows.map(async ({ id }) => (await repository.snaps.findById(id))!)
   )
+}
+
+/** Creates a device whose user has allowed diagnostics. */
+export async function createDeviceWithConsent() {
+  const device = await createTestDevice()
+  const prefs = { diagnosticsEnabled: true, hasAnsweredConsent: true }
+  device.storage.keyValues.set('prefs', JSON.stringify(prefs))
+  return device
+}
+
+/** Reads the props of each stored diagnostics event named `name`, oldest first. */
+export function readEventProps(
+  { storage }: TestDevice,
+  name: EventName | 'error'
+) {
+  return storage
+    .diagnosticsDatabase!.executeSync<{ props: string }>(
+      'SELECT props FROM events WHERE name = ? ORDER BY sequence',
+      [name]
+    )
+    .map(({ props }): unknown => JSON.parse(props))
+}
+
+export function readInstallId({ storage }: TestDevice) {
+  const [install] = storage.diagnosticsDatabase!.executeSync<{ id: string }>(
+    'SELECT id FROM install'
+  )
+  return install!.id
 }

@@ -32,6 +32,18 @@ export async function renderApp(existingDevice?: TestDevice) {
   return device
 }
 
+/** Unmounts the app and launches a new process on the same storage. */
+export async function relaunchApp(
+  { storage }: TestDevice,
+  diagnosticsEndpoint: string | null = null
+) {
+  screen.unmount()
+  await advanceTime(0)
+  const device = await createTestDevice(storage)
+  device.services.diagnosticsEndpoint = diagnosticsEndpoint
+  return renderApp(device)
+}
+
 export function getButton(name: string | RegExp) {
   return screen.getByRole('button', { name })
 }
@@ -99,4 +111,18 @@ export async function renderPlayerScreen({
 export async function openRecordingPanel() {
   await pressButton('SNAP')
   await advanceTime(500)
+}
+
+/** Records `durationSec` of audio and leaves the recording active. */
+export async function startRecording(device: TestDevice, durationSec: number) {
+  await pressButton('Record')
+  await runAction(() => device.services.recorder.emitAudio(durationSec))
+}
+
+/** Makes the mounted video view throw `error` while it renders. */
+export async function throwRenderError(device: TestDevice, error: Error) {
+  // React logs each error that a boundary catches.
+  const logError = jest.spyOn(console, 'error').mockImplementation()
+  await runAction(() => device.videoView.failRender(error))
+  logError.mockRestore()
 }

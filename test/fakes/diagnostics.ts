@@ -1,3 +1,4 @@
+import type { Diagnostics } from '@/features/diagnostics/diagnostics'
 import type {
   DiagnosticsServices,
   UncaughtErrorListener,
@@ -29,4 +30,28 @@ export function createFakeDiagnosticsServices(
     },
     addUncaughtErrorListener: jest.fn<void, [UncaughtErrorListener]>(),
   } satisfies DiagnosticsServices
+}
+
+export function createFakeDiagnostics() {
+  return { track: jest.fn(), recordError: jest.fn() } satisfies Diagnostics
+}
+
+/** Replaces `fetch` with an endpoint that answers 503 until `acknowledgeBatches`, so the queue keeps its rows. */
+export function createFakeEndpoint() {
+  const requestBodies: string[] = []
+  let isAcknowledging = false
+  jest.spyOn(globalThis, 'fetch').mockImplementation(async (_url, request) => {
+    const body = String(request?.body)
+    requestBodies.push(body)
+    if (!isAcknowledging) return new Response(null, { status: 503 })
+    const acknowledgedSequence = JSON.parse(body).events.at(-1).sequence
+    return new Response(JSON.stringify({ acknowledgedSequence }))
+  })
+  return {
+    url: 'https://diagnostics.invalid/events',
+    requestBodies,
+    acknowledgeBatches() {
+      isAcknowledging = true
+    },
+  }
 }

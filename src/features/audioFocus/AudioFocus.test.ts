@@ -1,11 +1,12 @@
 import { createFakeAudioSession } from '../../../test/fakes/audio'
+import { createFakeDiagnostics } from '../../../test/fakes/diagnostics'
 import { AudioFocus } from './AudioFocus'
 
 function createAudioFocus() {
   const session = createFakeAudioSession()
   return {
     session,
-    audioFocus: new AudioFocus(session, { recordError: jest.fn() }),
+    audioFocus: new AudioFocus(session, createFakeDiagnostics()),
   }
 }
 

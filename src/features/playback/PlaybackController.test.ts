@@ -1,5 +1,4 @@
-import { createRuntime } from '@/features/runtime/runtime'
-import { createTestDevice } from '../../../test/createTestDevice'
+import { createTestRuntime } from '../../../test/createTestRuntime'
 import { buildProject, seedProject } from '../../../test/factories'
 import { DISK_FULL_ERROR } from '../../../test/fakes/database'
 
@@ -7,16 +6,12 @@ const EPISODE = buildProject()
 const LECTURE = buildProject({ sourceKey: 'https://example.org/lecture.mp4' })
 
 async function createPlayback() {
-  const device = await createTestDevice()
-  const runtime = await createRuntime(device.services, {
-    recordError: jest.fn(),
-  })
-  const { playback, repository } = runtime
+  const runtime = await createTestRuntime()
+  const { device, playback, repository } = runtime
   playback.playhead.attachView(device.videoView)
 
   return {
     ...runtime,
-    device,
     async emitLoad(durationSec: number | null = 600) {
       playback.viewEvents.onLoad({ durationSec, hasVideo: false })
       await jest.advanceTimersByTimeAsync(0)
@@ -104,6 +99,7 @@ describe('on a cold load', () => {
   it('plays when the project cannot be written', async () => {
     const { playback, device, diagnostics, emitLoad, getTransport } =
       await createPlayback()
+    jest.spyOn(diagnostics, 'recordError')
     device.storage.database.failStatements(/INSERT INTO projects/)
 
     await playback.open(EPISODE)

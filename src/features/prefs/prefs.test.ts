@@ -1,3 +1,4 @@
+import { createFakeDiagnostics } from '../../../test/fakes/diagnostics'
 import { loadPrefs } from './prefs'
 
 const DEFAULT_PREFS = {
@@ -5,9 +6,11 @@ const DEFAULT_PREFS = {
   snapButtonX: 1,
   snapButtonY: 1,
   diagnosticsEnabled: false,
+  hasSavedSnap: false,
+  hasAnsweredConsent: false,
 }
 const STORAGE_ERROR = new Error('disk I/O error')
-const diagnostics = { recordError: jest.fn() }
+const diagnostics = createFakeDiagnostics()
 
 function createStorage(storedText: string | null = null) {
   return {
@@ -48,6 +51,8 @@ it.each([
     snapButtonX: 0,
     snapButtonY: 0.5,
     diagnosticsEnabled: true,
+    hasSavedSnap: true,
+    hasAnsweredConsent: true,
   }
   const storedText = JSON.stringify({ ...validPrefs, [field]: invalidValue })
 

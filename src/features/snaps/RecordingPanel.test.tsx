@@ -8,7 +8,7 @@ import {
   openRecordingPanel,
   pressButton,
   renderPlayerScreen,
-  runAction,
+  startRecording,
 } from '../../../test/renderApp'
 
 async function renderPanel() {
@@ -137,8 +137,7 @@ describe.each([
     const device = await renderPlayerScreen({ positionSec: 83.7 })
     device.storage.database.failStatements(statementPattern)
     await openRecordingPanel()
-    await pressButton('Record')
-    await runAction(() => device.services.recorder.emitAudio(5))
+    await startRecording(device, 5)
     await enterText('Text note', 'idea')
     await pressButton('Save')
     return device

@@ -8,14 +8,14 @@ import {
   pressButton,
   renderPlayerScreen,
   runAction,
+  startRecording,
 } from '../../../test/renderApp'
 
 /** Opens the Recording panel at 1:23 and records 5 s, without stopping. */
 async function renderActiveRecording() {
   const device = await renderPlayerScreen({ positionSec: 83.7 })
   await openRecordingPanel()
-  await pressButton('Record')
-  await runAction(() => device.services.recorder.emitAudio(5))
+  await startRecording(device, 5)
   return device
 }
 

@@ -1,5 +1,6 @@
 import { open } from '@op-engineering/op-sqlite'
 import { createAsyncStorage } from '@react-native-async-storage/async-storage'
+import { Share } from 'react-native'
 import BootSplash from 'react-native-bootsplash'
 import HapticFeedback from 'react-native-haptic-feedback'
 import { createNativeServices } from './createNativeServices'
@@ -11,6 +12,11 @@ jest.mock('@react-native-async-storage/async-storage', () => ({
 }))
 jest.mock('react-native-audio-api', () => ({ AudioRecorder: jest.fn() }))
 jest.mock('react-native-bootsplash', () => ({ hide: jest.fn() }))
+jest.mock('react-native-device-info', () =>
+  jest.requireActual(
+    'react-native-device-info/jest/react-native-device-info-mock'
+  )
+)
 jest.mock('react-native-fs', () => ({}))
 jest.mock('react-native-haptic-feedback', () => ({ trigger: jest.fn() }))
 jest.mock('react-native-permissions', () =>
@@ -44,4 +50,23 @@ it('fades out the splash screen', async () => {
   await createNativeServices().hideSplash()
 
   expect(BootSplash.hide).toHaveBeenCalledWith({ fade: true })
+})
+
+describe('shareText', () => {
+  const share = jest.spyOn(Share, 'share')
+
+  it('passes the text as the message of the share sheet', async () => {
+    share.mockResolvedValue({ action: Share.sharedAction })
+
+    await createNativeServices().shareText('report')
+
+    expect(share).toHaveBeenCalledWith({ message: 'report' })
+  })
+
+  it('rejects when the share sheet fails', async () => {
+    const error = new Error('Failed to open share dialog')
+    share.mockRejectedValue(error)
+
+    await expect(createNativeServices().shareText('report')).rejects.toBe(error)
+  })
 })

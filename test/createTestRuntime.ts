@@ -1,0 +1,10 @@
+import { DiagnosticsController } from '@/features/diagnostics/DiagnosticsController'
+import { createRuntime } from '@/features/runtime/runtime'
+import { createTestDevice } from './createTestDevice'
+
+/** Creates the app's controllers over fake services, without React. */
+export async function createTestRuntime() {
+  const device = await createTestDevice()
+  const diagnostics = new DiagnosticsController(device.services)
+  return { ...(await createRuntime(device.services, diagnostics)), device }
+}
