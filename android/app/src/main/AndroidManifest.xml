@@ -22,12 +22,14 @@
         tools:node="remove" />
 
     <!--
+        dataExtractionRules: from Android 12, allowBackup does not apply to device transfer.
         usesCleartextTraffic: a user's link, or any of its redirects, can be plain http.
         enableOnBackInvokedCallback: React Navigation does not support predictive back.
     -->
     <application
         android:name=".MainApplication"
         android:allowBackup="false"
+        android:dataExtractionRules="@xml/data_extraction_rules"
         android:enableOnBackInvokedCallback="false"
         android:icon="@mipmap/ic_launcher"
         android:label="@string/app_name"

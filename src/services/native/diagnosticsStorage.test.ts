@@ -1,0 +1,71 @@
+import { readFileSync } from 'node:fs'
+import { open } from '@op-engineering/op-sqlite'
+import RNFS from 'react-native-fs'
+import { diagnosticsStorage } from './diagnosticsStorage'
+
+jest.mock('@op-engineering/op-sqlite', () => ({ open: jest.fn() }))
+jest.mock('react-native-fs', () => ({
+  DocumentDirectoryPath: '/documents',
+  exists: async () => true,
+  mkdir: jest.fn(async () => undefined),
+  unlink: jest.fn(async () => undefined),
+}))
+
+function readAndroidFile(path: string) {
+  return readFileSync(`android/app/src/main/${path}`, 'utf8')
+}
+
+beforeEach(() => jest.clearAllMocks())
+
+it('opens the queue in its own directory', async () => {
+  await diagnosticsStorage.openDatabase()
+
+  expect(open).toHaveBeenCalledWith({
+    name: 'queue.sqlite',
+    location: '/documents/diagnostics',
+  })
+})
+
+it('excludes the directory from iOS backups', async () => {
+  await diagnosticsStorage.openDatabase()
+
+  expect(RNFS.mkdir).toHaveBeenCalledWith('/documents/diagnostics', {
+    NSURLIsExcludedFromBackupKey: true,
+  })
+})
+
+it('creates no queue when the directory cannot be excluded', async () => {
+  const error = new Error('The file couldn’t be saved')
+  jest.mocked(RNFS.mkdir).mockRejectedValueOnce(error)
+
+  await expect(diagnosticsStorage.openDatabase()).rejects.toBe(error)
+
+  expect(open).not.toHaveBeenCalled()
+})
+
+it.each(['cloud-backup', 'device-transfer'])(
+  'excludes the directory from Android %s',
+  (section) => {
+    expect(readAndroidFile('AndroidManifest.xml')).toContain(
+      'android:dataExtractionRules="@xml/data_extraction_rules"'
+    )
+    expect(readAndroidFile('res/xml/data_extraction_rules.xml')).toMatch(
+      new RegExp(
+        `<${section}>.*<exclude domain="file" path="diagnostics" />.*</${section}>`,
+        's'
+      )
+    )
+  }
+)
+
+it('disables backups before Android 12, which reads no extraction rules', () => {
+  expect(readAndroidFile('AndroidManifest.xml')).toContain(
+    'android:allowBackup="false"'
+  )
+})
+
+it('deletes the whole directory', async () => {
+  await diagnosticsStorage.deleteDatabase()
+
+  expect(RNFS.unlink).toHaveBeenCalledWith('/documents/diagnostics')
+})
