@@ -11,9 +11,7 @@ type AppShellProps = { runtime: Runtime }
 
 /** Stacks the app's layers, from the bottom: screens, video, sheets, Recording panel. */
 export function AppShell({ runtime }: AppShellProps): ReactNode {
-  const { diagnostics, playback, snapPanel, queryClient } = runtime
-
-  useEffect(() => void diagnostics.handleFirstRender(), [diagnostics])
+  const { playback, snapPanel, queryClient } = runtime
 
   // The shell unmounts when the error boundary catches an error or Android destroys the activity.
   // No control is left to stop the microphone or the media, so both stop and the draft is saved.

@@ -1,4 +1,4 @@
-import { useEffect } from 'react'
+import { useEffect, useLayoutEffect } from 'react'
 import { createStore, useStore } from 'zustand'
 import { DiagnosticsController } from '@/features/diagnostics/DiagnosticsController'
 import type { Services } from '@/services/services'
@@ -49,6 +49,12 @@ export function useStartup(
   const { store, diagnostics, loadRuntime } = getStartup(services)
   const state = useStore(store)
   const isLoading = state.status === 'loading'
+
+  // It also runs after a failed start or a render error, so an app that never reaches Home still uploads.
+  // As a layout effect, it records the launch before the first screen view.
+  useLayoutEffect(() => {
+    if (!isLoading) void diagnostics.handleFirstRender()
+  }, [diagnostics, isLoading])
 
   useEffect(() => {
     if (!isLoading) services.hideSplash().catch(diagnostics.recordError)
