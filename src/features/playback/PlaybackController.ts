@@ -213,7 +213,7 @@ export class PlaybackController {
 
   private handleFailure(failure: MediaFailure): void {
     const { media, loadStatus } = this.state
-    if (!media) return
+    if (!media || loadStatus === 'failed') return
     this.core.diagnostics.track('media_failed', {
       sourceType: media.sourceType,
       cause: failure,

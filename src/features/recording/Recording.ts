@@ -75,7 +75,7 @@ export class Recording {
       } catch (error) {
         const notice = await this.voiceRecorder.classifyError(error)
         this.store.setState({ status: previousStatus, notice })
-        this.trackEnd('failed', notice)
+        this.trackEnd('failed', notice, 0)
       }
     })
   }
@@ -140,8 +140,11 @@ export class Recording {
     }
   }
 
-  private trackEnd(outcome: RecordingOutcome, stopReason: StopReason): void {
-    const durationSec = this.voiceRecorder.store.getState().elapsedSec
+  private trackEnd(
+    outcome: RecordingOutcome,
+    stopReason: StopReason,
+    durationSec = this.voiceRecorder.store.getState().elapsedSec
+  ): void {
     this.core.diagnostics.track('recording_ended', {
       outcome,
       stopReason,
