@@ -96,16 +96,16 @@ export function CollectedDataScreen(): ReactNode {
             isLast={index === items.length - 1}
           />
         )}
-        ListHeaderComponent={header}
+        ListHeaderComponent={query.isError ? null : header}
         ListEmptyComponent={<QueryFallback query={query} />}
         contentContainerStyle={styles.content}
       />
-      {events.length > 0 && <QueueActions events={events} />}
+      {(events.length > 0 || query.isError) && <QueueActions events={events} />}
     </Screen>
   )
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: spacing.md },
+  content: { flexGrow: 1, paddingBottom: spacing.md },
   status: { marginHorizontal: spacing.screen, marginTop: spacing.xs },
 })

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react'
-import { Platform, StyleSheet, View } from 'react-native'
+import { Platform, ScrollView, StyleSheet, View } from 'react-native'
 import { CardRow } from '@/components/CardRow'
 import { Icon } from '@/components/Icon'
 import { TextButton } from '@/components/TextButton'
@@ -22,6 +22,7 @@ type EventRowProps = { item: EventItem; isFirst: boolean; isLast: boolean }
 
 export function EventRow({ item, isFirst, isLast }: EventRowProps): ReactNode {
   const { icon, title, details } = item.description
+  const day = item.hour && formatDay(item.hour)
   const [isExpanded, setIsExpanded] = useState(false)
   const [showsExactData, setShowsExactData] = useState(false)
 
@@ -30,7 +31,7 @@ export function EventRow({ item, isFirst, isLast }: EventRowProps): ReactNode {
       style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}
     >
       <Touchable
-        label={title}
+        label={day ? `${title}, ${day}` : title}
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
       >
@@ -40,9 +41,9 @@ export function EventRow({ item, isFirst, isLast }: EventRowProps): ReactNode {
           title={title}
           hasTopDivider={!isFirst}
         >
-          {item.hour !== undefined && (
+          {day !== undefined && (
             <ThemedText variant="caption" color="foregroundSubtle" isCompact>
-              {formatDay(item.hour)}
+              {day}
             </ThemedText>
           )}
           <Icon
@@ -84,14 +85,16 @@ export function EventRow({ item, isFirst, isLast }: EventRowProps): ReactNode {
             />
           )}
           {showsExactData && (
-            <ThemedText
-              selectable
-              variant="caption"
-              color="foregroundMuted"
-              style={styles.exactData}
-            >
-              {item.exactData}
-            </ThemedText>
+            <ScrollView horizontal>
+              <ThemedText
+                selectable
+                variant="caption"
+                color="foregroundMuted"
+                style={styles.exactData}
+              >
+                {item.exactData}
+              </ThemedText>
+            </ScrollView>
           )}
         </View>
       )}

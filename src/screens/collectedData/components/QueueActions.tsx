@@ -2,8 +2,9 @@ import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Button } from '@/components/Button'
 import { ConfirmationSheet } from '@/components/ConfirmationSheet'
+import { Icon } from '@/components/Icon'
 import { useSheet } from '@/components/SheetHost'
-import { spacing } from '@/components/theme'
+import { colors, radii, spacing } from '@/components/theme'
 import type { QueuedEvent } from '@/features/diagnostics/EventQueue'
 import { serializeBatch } from '@/features/diagnostics/serializeBatch'
 import { useRuntime } from '@/features/runtime/RuntimeContext'
@@ -22,6 +23,11 @@ export function QueueActions({ events }: QueueActionsProps): ReactNode {
   function confirmDeletion(): void {
     openSheet(
       <ConfirmationSheet
+        illustration={
+          <View style={styles.badge}>
+            <Icon name="trash-2" size={26} color="danger" />
+          </View>
+        }
         title={t('diagnostics.delete.title')}
         message={t('diagnostics.delete.message')}
         confirmLabel={t('common.delete')}
@@ -36,6 +42,7 @@ export function QueueActions({ events }: QueueActionsProps): ReactNode {
         variant="secondary"
         icon="share"
         label={t('common.share')}
+        disabled={events.length === 0}
         // A shared report names its sender, so it has no install id that would link them to uploaded events.
         onPress={() =>
           shareText(serializeBatch({ appInfo: services.appInfo, events }))
@@ -59,6 +66,14 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     flexDirection: 'row',
     gap: spacing.md,
+  },
+  badge: {
+    width: 60,
+    height: 60,
+    borderRadius: radii.card,
+    backgroundColor: colors.dangerSurface,
+    alignItems: 'center',
+    justifyContent: 'center',
   },
   button: { flex: 1, paddingHorizontal: spacing.sm },
 })
