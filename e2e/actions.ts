@@ -125,7 +125,11 @@ export async function dragSheetDown(page: Page): Promise<void> {
 
 /** A closing sheet leaves the accessibility tree before it leaves the screen. */
 async function waitForSheetUnmount(page: Page): Promise<void> {
-  await expect(page.getByRole('dialog', { includeHidden: true })).toHaveCount(0)
+  // The preview's share dialog is always mounted, outside `#app`.
+  const sheets = page
+    .locator('#app')
+    .getByRole('dialog', { includeHidden: true })
+  await expect(sheets).toHaveCount(0)
 }
 
 /** Opens Note detail from the row at `rowIndex` of Player's timeline. */

@@ -1,0 +1,148 @@
+import fc from 'fast-check'
+import { EVENT_REGISTRY } from '@/features/diagnostics/eventRegistry'
+import type { TestDevice } from './createTestDevice'
+import { createDeviceWithConsent } from './factories'
+import { createFakeEndpoint } from './fakes/diagnostics'
+import {
+  emitMediaLoad,
+  emitProgress,
+  enterText,
+  openRecordingPanel,
+  pressButton,
+  relaunchApp,
+  renderApp,
+  runAction,
+  startRecording,
+  submitLink,
+  throwRenderError,
+} from './renderApp'
+
+/** Every text contains `marker` and `positionSec`, so a search for the two also finds an encoded or partial leak. */
+const contentArbitrary = fc
+  .record({
+    marker: fc.stringMatching(/^[g-z]{12}$/),
+    positionSec: fc.integer({ min: 1_000_000, max: 9_000_000 }),
+    suffix: fc.string({ unit: 'grapheme' }),
+  })
+  .map(({ marker, positionSec, suffix }) => ({
+    marker,
+    positionSec,
+    url: `https://${marker}.example.org/${marker}.mp3?${marker}=${positionSec}`,
+    // The second line has the form of a Hermes stack frame.
+    text: `${marker} ${suffix}\n    at ${marker} (address at /${marker}:1:${positionSec})`,
+  }))
+
+type Content = { url: string; text: string; positionSec: number }
+type Step = (device: TestDevice, content: Content) => Promise<void>
+
+function createError({ text, url }: Content) {
+  return Object.assign(new Error(`${url} ${text}`, { cause: text }), {
+    code: url,
+  })
+}
+
+/** Each step starts and ends on Home. A feature that handles user content adds its own. */
+const STEPS: Record<string, Step> = {
+  async rejectLink(_device, { url }) {
+    await submitLink(url.replace('https', 'ftp'))
+  },
+
+  async saveNote(device, { url, text, positionSec }) {
+    await submitLink(url)
+    await emitMediaLoad(device, { durationSec: positionSec * 10 })
+    await emitProgress(device, positionSec)
+    await openRecordingPanel()
+    await startRecording(device, 5)
+    await enterText('Text note', text)
+    await pressButton('Save')
+    await pressButton('Back')
+  },
+
+  async editNoteAndJump(_device, { url, text }) {
+    await submitLink(url)
+    await pressButton('Open note')
+    await enterText('Text note', `${text} ${url}`)
+    await pressButton('Jump to moment')
+    await pressButton('Back')
+  },
+
+  async failStorage(device, content) {
+    await submitLink(content.url)
+    device.storage.database.failStatements(/INSERT/, createError(content))
+    device.services.recorder.start.mockRejectedValueOnce(createError(content))
+    await openRecordingPanel()
+    await pressButton('Record')
+    await enterText('Text note', content.text)
+    await pressButton('Save')
+    device.storage.database.clearFailure()
+    await pressButton('Discard')
+    await pressButton('Back')
+  },
+
+  async failMedia(device, { url }) {
+    await submitLink(url)
+    await runAction(() => device.videoView.getProps().onError('network'))
+    await pressButton('Back')
+  },
+
+  async failRender(device, content) {
+    await submitLink(content.url)
+    await throwRenderError(device, createError(content))
+    await pressButton('Try again')
+  },
+
+  async throwUncaughtErrors({ services }, content) {
+    const [listener] = services.addUncaughtErrorListener.mock.lastCall!
+    await runAction(() => listener(content.text, 'rejection'))
+    await runAction(() => listener(createError(content), 'fatal'))
+  },
+}
+
+function dumpDiagnosticsTables({ storage }: TestDevice) {
+  const database = storage.diagnosticsDatabase!
+  const tables = database.executeSync<{ name: string }>(
+    `SELECT name FROM sqlite_schema WHERE type = 'table'`
+  )
+  return JSON.stringify(
+    tables.map(({ name }) => database.executeSync(`SELECT * FROM ${name}`))
+  )
+}
+
+function readRowIds({ storage }: TestDevice) {
+  return storage.database
+    .executeSync<{ id: string }>(
+      'SELECT id FROM projects UNION SELECT id FROM snaps'
+    )
+    .map(({ id }) => id)
+}
+
+it.each(fc.sample(contentArbitrary, { seed: 1, numRuns: 3 }))(
+  'stores and sends none of the content marked $marker',
+  async (content) => {
+    const endpoint = createFakeEndpoint()
+    const device = await renderApp(await createDeviceWithConsent())
+
+    for (const runStep of Object.values(STEPS)) await runStep(device, content)
+    const storedText = dumpDiagnosticsTables(device)
+    endpoint.acknowledgeBatches()
+    await relaunchApp(device, endpoint.url)
+
+    const privateValues = [
+      content.marker,
+      String(content.positionSec),
+      ...readRowIds(device),
+    ]
+    // These prove that the steps reach every source of events.
+    const expectedValues = [
+      ...Object.keys(EVENT_REGISTRY),
+      'handled',
+      'rejection',
+      'render',
+      'fatal',
+    ]
+    for (const output of [storedText, endpoint.requestBodies.join()]) {
+      for (const value of expectedValues) expect(output).toContain(value)
+      for (const value of privateValues) expect(output).not.toContain(value)
+    }
+  }
+)
