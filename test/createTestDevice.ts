@@ -7,6 +7,7 @@ import {
   createFakeAudioSession,
   createFakeMicrophonePermission,
 } from './fakes/audio'
+import { createFakeConnection } from './fakes/connection'
 import { createFakeDatabase, type FakeDatabase } from './fakes/database'
 import { createFakeDiagnosticsServices } from './fakes/diagnostics'
 import { createFakeFileSystem, type FakeFile } from './fakes/fileSystem'
@@ -30,6 +31,7 @@ export async function createTestDevice(
   existingStorage?: Awaited<ReturnType<typeof createStorage>>
 ) {
   const storage = existingStorage ?? (await createStorage())
+  const connection = createFakeConnection()
   const videoHandle = {
     seek: jest.fn(),
     getPositionSec: jest.fn(async () => 0),
@@ -53,6 +55,7 @@ export async function createTestDevice(
       ),
     },
     fileSystem: createFakeFileSystem(storage.files),
+    addConnectionListener: connection.addListener,
     fetchHeaders: jest.fn<Promise<ResponseHeaders>, [string]>(async () => ({
       status: 200,
       contentType: 'audio/mpeg',
@@ -70,6 +73,7 @@ export async function createTestDevice(
   return {
     storage,
     services,
+    connection,
     /** For seeding and assertions. The app is not notified of its writes. */
     repository: await openRepository(storage.database),
     videoView: { ...videoView, ...videoHandle },

@@ -16,6 +16,12 @@ export function createPreviewServices(storage: PreviewStorage): Services {
     openNotesDatabase: storage.openNotesDatabase,
     keyValueStorage: storage.keyValueStorage,
     fileSystem: createFileSystem(storage.fileStore),
+    addConnectionListener(listener) {
+      // The samples are on localhost, which works even when `navigator.onLine` starts false.
+      listener(true)
+      addEventListener('online', () => listener(true))
+      addEventListener('offline', () => listener(false))
+    },
     fetchHeaders,
     audioSession,
     recorder: createRecorder(storage.fileStore),

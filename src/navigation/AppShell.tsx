@@ -1,10 +1,13 @@
 import { QueryClientProvider } from '@tanstack/react-query'
 import { useEffect, type ReactNode } from 'react'
 import { SheetHost } from '@/components/SheetHost'
+import { showToast } from '@/components/Toast'
 import { PlaybackHost } from '@/features/playback/PlaybackHost'
 import type { Runtime } from '@/features/runtime/runtime'
 import { RuntimeProvider } from '@/features/runtime/RuntimeContext'
 import { RecordingPanel } from '@/features/snaps/RecordingPanel'
+import { t } from '@/i18n'
+import { formatTime } from '@/utils/formatTime'
 import { AppNavigator } from './AppNavigator'
 
 type AppShellProps = { runtime: Runtime }
@@ -12,6 +15,19 @@ type AppShellProps = { runtime: Runtime }
 /** Stacks the app's layers, from the bottom: screens, video, sheets, Recording panel. */
 export function AppShell({ runtime }: AppShellProps): ReactNode {
   const { playback, snapPanel, queryClient } = runtime
+
+  useEffect(() => {
+    for (const { timeSec, hasVoiceNote } of runtime.recoveries.splice(0)) {
+      showToast(
+        t(
+          hasVoiceNote
+            ? 'recording.recovered'
+            : 'recording.recoveredWithoutAudio',
+          { time: formatTime(timeSec) }
+        )
+      )
+    }
+  }, [runtime])
 
   // The shell unmounts when the error boundary catches an error or Android destroys the activity.
   // No control is left to stop the microphone or the media, so both stop and the draft is saved.

@@ -5,6 +5,7 @@ import { Logo } from '@/components/Logo'
 import { Screen } from '@/components/Screen'
 import { spacing } from '@/components/theme'
 import { ThemedText } from '@/components/ThemedText'
+import { MiniPlayer } from '@/features/playback/MiniPlayer'
 import { t } from '@/i18n'
 import type { ScreenProps } from '@/navigation/routes'
 import { ConsentCard } from './home/components/ConsentCard'
@@ -40,6 +41,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
         <ConsentCard />
         <RecentProjects />
       </ScrollView>
+      <MiniPlayer />
     </Screen>
   )
 }

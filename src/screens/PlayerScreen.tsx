@@ -1,21 +1,35 @@
-import type { ReactNode } from 'react'
+import { useEffect, type ReactNode } from 'react'
 import { Screen } from '@/components/Screen'
 import { ScreenHeader } from '@/components/ScreenHeader'
-import { usePlaybackState } from '@/features/playback/hooks'
+import { usePlaybackFailure, usePlaybackState } from '@/features/playback/hooks'
 import { useProjectBySource } from '@/features/projects/queries'
+import { useRuntime } from '@/features/runtime/RuntimeContext'
+import type { ScreenProps } from '@/navigation/routes'
 import type { ProjectInput } from '@/types/models'
 import { MediaFailureState } from './player/components/MediaFailureState'
 import { PlayerLayout } from './player/components/PlayerLayout'
 
-export function PlayerScreen(): ReactNode {
+export function PlayerScreen({ navigation }: ScreenProps<'Player'>): ReactNode {
   const media = usePlaybackState((state) => state.media)
+  const { playback } = useRuntime()
+
+  // Leaving a link that has never played cancels it, so it cannot start later by itself.
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', () => {
+        if (playback.store.getState().media?.mediaKind === 'unknown')
+          playback.close()
+      }),
+    [navigation, playback]
+  )
+
   return media && <Player media={media} />
 }
 
 type PlayerProps = { media: ProjectInput }
 
 function Player({ media }: PlayerProps): ReactNode {
-  const failure = usePlaybackState((state) => state.failure)
+  const failure = usePlaybackFailure()
   const project = useProjectBySource(media).data
 
   if (failure && project === null) {

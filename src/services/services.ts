@@ -15,6 +15,8 @@ export type Services = DiagnosticsServices & {
   openNotesDatabase: () => SqlDatabase
   keyValueStorage: KeyValueStorage
   fileSystem: FileSystem
+  /** Call once. `listener` receives the current state and then every change. */
+  addConnectionListener: (listener: (isOnline: boolean) => void) => void
   fetchHeaders: (url: string) => Promise<ResponseHeaders>
   audioSession: AudioSession
   recorder: Recorder

@@ -37,6 +37,16 @@ export const EVENT_REGISTRY = {
     cause: { kind: 'enum', values: MEDIA_FAILURES },
     hadLoaded: BOOLEAN,
   },
+  playback_interrupted: {},
+  playback_reconnected: {},
+  speed_changed: {
+    speedPercent: {
+      kind: 'bucket',
+      unit: 'percent',
+      lowerBounds: [0, 100, 125, 150, 200],
+    },
+  },
+  mini_player_dismissed: {},
   link_rejected: {
     cause: {
       kind: 'enum',
@@ -82,6 +92,9 @@ export const EVENT_REGISTRY = {
       lowerBounds: [0, 5, 15, 60, 180, 600],
     },
   },
+  recording_recovered: { hasVoiceNote: BOOLEAN },
+  voice_note_played: {},
+  voice_note_removed: {},
   microphone_permission_answered: { isGranted: BOOLEAN },
 } as const satisfies Record<string, Record<string, PropertySpec>>
 

@@ -1,3 +1,4 @@
+import { AppState } from 'react-native'
 import { createStore } from 'zustand'
 import { showToast } from '@/components/Toast'
 import type {
@@ -18,6 +19,7 @@ import { clampSeekTarget } from './clampSeekTarget'
 import {
   CLOSED_STATE,
   isPlayRequested,
+  type PlaybackRate,
   type PlaybackState,
 } from './playbackState'
 import { Playhead } from './Playhead'
@@ -36,6 +38,7 @@ export class PlaybackController {
   readonly store = createStore<PlaybackState>(() => ({
     ...CLOSED_STATE,
     loadId: 0,
+    rate: 1,
   }))
   readonly playhead = new Playhead()
   private savedPositionSec = 0
@@ -45,7 +48,7 @@ export class PlaybackController {
     onProgress: (positionSec) => this.handleProgress(positionSec),
     onBufferingChange: (isBuffering) => this.store.setState({ isBuffering }),
     onRemotePlayingChange: (isPlaying) =>
-      isPlaying ? this.play() : this.pause(),
+      isPlaying ? this.handleRemotePlay() : this.pause(),
     onEnd: () => this.handleEnd(),
     onError: (failure) => this.handleFailure(failure),
   }
@@ -53,7 +56,15 @@ export class PlaybackController {
   constructor(
     private readonly core: CoreDependencies,
     private readonly audioFocus: AudioFocus
-  ) {}
+  ) {
+    core.services.audioSession.addInterruptionListener((interruption) => {
+      if (interruption.phase === 'ended')
+        this.handleInterruptionEnd(interruption.shouldResume)
+    })
+    core.connectivity.subscribe(({ isOnline }, previous) => {
+      if (isOnline && !previous.isOnline) this.handleReconnection()
+    })
+  }
 
   private get state(): PlaybackState {
     return this.store.getState()
@@ -126,6 +137,11 @@ export class PlaybackController {
     this.seek(this.playhead.positionSec + offsetSec)
   }
 
+  setRate(rate: PlaybackRate): void {
+    this.core.diagnostics.track('speed_changed', { speedPercent: rate * 100 })
+    this.store.setState({ rate })
+  }
+
   setSkipStep(skipStepSec: SkipStepSec): void {
     this.store.setState({ skipStepSec })
   }
@@ -167,8 +183,33 @@ export class PlaybackController {
   private handleFocusLoss(reason: FocusLossReason): void {
     if (!isPlayRequested(this.state)) return
     this.pause()
-    if (reason === 'interrupted')
-      this.store.setState({ transport: 'interrupted' })
+    if (reason !== 'interrupted') return
+    this.core.diagnostics.track('playback_interrupted', {})
+    this.store.setState({ transport: 'interrupted' })
+  }
+
+  /** The player is already running, so a refusal of audio focus must change the state back to pause it. */
+  private handleRemotePlay(): void {
+    if (this.state.transport === 'ended') this.seek(0)
+    this.store.setState({ transport: 'playing' })
+    void this.startPlaying()
+  }
+
+  private handleInterruptionEnd(shouldResume: boolean): void {
+    const { transport, loadStatus } = this.state
+    if (transport !== 'interrupted' || loadStatus === 'failed') return
+    if (shouldResume) void this.play()
+    else this.pause()
+  }
+
+  /** In the background the media loads but stays paused, because the user may have stopped listening long ago. */
+  private handleReconnection(): void {
+    const { media, loadStatus, transport } = this.state
+    if (media?.sourceType !== 'url' || loadStatus === 'ready') return
+    this.core.diagnostics.track('playback_reconnected', {})
+    this.reload()
+    if (transport === 'paused' || AppState.currentState === 'background')
+      this.pause()
   }
 
   private handleLoad({ durationSec, hasVideo }: LoadedMedia): void {
@@ -223,7 +264,7 @@ export class PlaybackController {
     this.store.setState({
       loadStatus: 'failed',
       failure,
-      transport: 'paused',
+      transport: isPlayRequested(this.state) ? 'interrupted' : 'paused',
       isBuffering: false,
     })
     void this.audioFocus.release('media')

@@ -4,6 +4,7 @@ import { useStore } from 'zustand'
 import { colors } from '@/components/theme'
 import { useRuntime } from '@/features/runtime/RuntimeContext'
 import { useServices } from '@/services/ServicesContext'
+import { useAppStateChange } from '@/utils/useAppStateChange'
 import { PlaybackStatusBadge } from './PlaybackStatusBadge'
 import { useVideoFrameStore } from './videoFrame'
 
@@ -14,7 +15,9 @@ const RECORDING_VOLUME = 0.2
 export function PlaybackHost(): ReactNode {
   const { VideoView, fileSystem } = useServices()
   const { playback, voiceRecorder } = useRuntime()
-  const { media, loadId, loadStatus, transport } = useStore(playback.store)
+  const { media, loadId, loadStatus, transport, rate } = useStore(
+    playback.store
+  )
   const isRecording = useStore(
     voiceRecorder.store,
     (state) => state.isMicrophoneOpen
@@ -24,6 +27,8 @@ export function PlaybackHost(): ReactNode {
   )
   const { viewEvents } = playback
   const { attachView } = playback.playhead
+
+  useAppStateChange((isActive) => isActive || playback.savePosition())
 
   if (!media || loadStatus === 'failed') return null
   return (
@@ -38,7 +43,7 @@ export function PlaybackHost(): ReactNode {
         uri={media.sourceUrl ?? fileSystem.getUri(media.sourceKey)}
         title={media.title}
         isPlaying={transport === 'playing'}
-        rate={1}
+        rate={rate}
         volume={isRecording ? RECORDING_VOLUME : 1}
         keepsScreenAwake={frame !== null}
         {...viewEvents}

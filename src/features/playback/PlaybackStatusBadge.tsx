@@ -5,19 +5,11 @@ import { colors, radii, spacing } from '@/components/theme'
 import { ThemedText } from '@/components/ThemedText'
 import { t } from '@/i18n'
 import { usePlaybackState } from './hooks'
-import type { PlaybackState } from './playbackState'
-
-function getStatus(
-  state: PlaybackState
-): 'loading' | 'buffering' | 'ended' | null {
-  if (state.loadStatus === 'loading') return 'loading'
-  if (state.transport === 'ended') return 'ended'
-  return state.isBuffering && state.transport === 'playing' ? 'buffering' : null
-}
+import { getPlaybackStatus } from './playbackState'
 
 /** Centres itself over the waveform or the video. */
 export function PlaybackStatusBadge(): ReactNode {
-  const status = usePlaybackState(getStatus)
+  const status = usePlaybackState(getPlaybackStatus)
   if (!status) return null
   return (
     <View style={styles.overlay}>

@@ -10,6 +10,8 @@ import {
 import { useStore } from 'zustand'
 import type { SkipStepSec } from '@/features/prefs/prefs'
 import { useRuntime } from '@/features/runtime/RuntimeContext'
+import { useIsOnline } from '@/features/runtime/useIsOnline'
+import type { MediaFailure } from '@/services/video'
 import type { PlaybackState } from './playbackState'
 
 /** Slightly longer than the progress interval, so the motion does not stall between events. */
@@ -19,6 +21,18 @@ export function usePlaybackState<Value>(
   selector: (state: PlaybackState) => Value
 ): Value {
   return useStore(useRuntime().playback.store, selector)
+}
+
+export type PlaybackFailure = MediaFailure | 'offline'
+
+/** Media that has loaded keeps playing from its buffer without a connection. */
+export function usePlaybackFailure(): PlaybackFailure | null {
+  const isOnline = useIsOnline()
+  return usePlaybackState(({ media, loadStatus, failure }) =>
+    !isOnline && media?.sourceType === 'url' && loadStatus !== 'ready'
+      ? 'offline'
+      : failure
+  )
 }
 
 /** Re-renders only when the value that `selector` derives from the position changes. */

@@ -2,6 +2,9 @@ import type { SkipStepSec } from '@/features/prefs/prefs'
 import type { MediaFailure } from '@/services/video'
 import type { ProjectInput } from '@/types/models'
 
+export const PLAYBACK_RATES = [0.75, 1, 1.25, 1.5, 2] as const
+export type PlaybackRate = (typeof PLAYBACK_RATES)[number]
+
 export type PlaybackState = {
   /** Null while nothing is open. */
   media: ProjectInput | null
@@ -9,14 +12,15 @@ export type PlaybackState = {
   loadId: number
   loadStatus: 'loading' | 'ready' | 'failed'
   failure: MediaFailure | null
-  /** `starting` waits for the media to load or for audio focus. */
+  /** `starting` waits for the media to load or for audio focus. `interrupted` resumes when a call ends or the connection returns. */
   transport: 'paused' | 'starting' | 'playing' | 'interrupted' | 'ended'
   isBuffering: boolean
+  rate: PlaybackRate
   /** Null while the default from the prefs applies. */
   skipStepSec: SkipStepSec | null
 }
 
-export const CLOSED_STATE: Omit<PlaybackState, 'loadId'> = {
+export const CLOSED_STATE: Omit<PlaybackState, 'loadId' | 'rate'> = {
   media: null,
   loadStatus: 'loading',
   failure: null,
@@ -28,4 +32,13 @@ export const CLOSED_STATE: Omit<PlaybackState, 'loadId'> = {
 /** True from the moment that the user asks for playback, so the button responds at once. */
 export function isPlayRequested({ transport }: PlaybackState): boolean {
   return transport === 'starting' || transport === 'playing'
+}
+
+/** Returns the temporary state to show over the media, if there is one. */
+export function getPlaybackStatus(
+  state: PlaybackState
+): 'loading' | 'buffering' | 'ended' | null {
+  if (state.loadStatus === 'loading') return 'loading'
+  if (state.transport === 'ended') return 'ended'
+  return state.isBuffering && state.transport === 'playing' ? 'buffering' : null
 }

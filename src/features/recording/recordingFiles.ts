@@ -2,7 +2,7 @@ import type { Services } from '@/services/services'
 import type { VoiceNote } from '@/types/models'
 import { createId } from '@/utils/createId'
 
-const RECORDINGS_DIRECTORY = 'recordings'
+export const RECORDINGS_DIRECTORY = 'recordings'
 
 export function getSegmentDirectory(snapId: string): string {
   return `${RECORDINGS_DIRECTORY}/${snapId}`

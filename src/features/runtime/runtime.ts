@@ -1,15 +1,18 @@
 import type { QueryClient } from '@tanstack/react-query'
+import { createStore, type StoreApi } from 'zustand'
 import { AudioFocus } from '@/features/audioFocus/AudioFocus'
 import { ConsentController } from '@/features/diagnostics/ConsentController'
 import type { Diagnostics } from '@/features/diagnostics/diagnostics'
 import type { DiagnosticsController } from '@/features/diagnostics/DiagnosticsController'
 import { PlaybackController } from '@/features/playback/PlaybackController'
 import { loadPrefs, type PrefsController } from '@/features/prefs/prefs'
+import type { Recovery } from '@/features/recording/recoverRecordings'
 import { VoiceRecorder } from '@/features/recording/VoiceRecorder'
 import { SnapPanelController } from '@/features/snaps/SnapPanelController'
 import { openRepository, type Repository } from '@/services/database/repository'
 import type { Services } from '@/services/services'
 import { createQueryClient } from './createQueryClient'
+import { repairStorage } from './repairStorage'
 
 /** What every controller depends on. */
 export type CoreDependencies = {
@@ -17,6 +20,7 @@ export type CoreDependencies = {
   repository: Repository
   diagnostics: Diagnostics
   prefs: PrefsController
+  connectivity: StoreApi<{ isOnline: boolean }>
 }
 
 /** The state and controllers that live outside React, for as long as the app runs. */
@@ -28,6 +32,8 @@ export type Runtime = CoreDependencies & {
   playback: PlaybackController
   voiceRecorder: VoiceRecorder
   snapPanel: SnapPanelController
+  /** The interrupted recordings that the user has not been told about. */
+  recoveries: Recovery[]
 }
 
 export async function createRuntime(
@@ -40,7 +46,13 @@ export async function createRuntime(
   consent.applyStoredConsent().catch(diagnostics.recordError)
 
   const repository = await openRepository(services.openNotesDatabase())
-  const core = { services, repository, diagnostics, prefs }
+  const connectivity = createStore(() => ({ isOnline: true }))
+  services.addConnectionListener((isOnline) =>
+    connectivity.setState({ isOnline })
+  )
+  const core = { services, repository, diagnostics, prefs, connectivity }
+  const recoveries = await repairStorage(core)
+
   const audioFocus = new AudioFocus(services.audioSession, diagnostics)
   const voiceRecorder = new VoiceRecorder(core, audioFocus)
 
@@ -48,6 +60,7 @@ export async function createRuntime(
     ...core,
     queryClient: createQueryClient(core),
     consent,
+    recoveries,
     audioFocus,
     playback: new PlaybackController(core, audioFocus),
     voiceRecorder,

@@ -63,6 +63,7 @@ export class SnapEditor {
   }
 
   removeVoiceNote(): Promise<boolean> {
+    this.core.diagnostics.track('voice_note_removed', {})
     this.updateNote({ voiceNote: null })
     return this.save()
   }

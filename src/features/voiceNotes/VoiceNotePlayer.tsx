@@ -5,6 +5,7 @@ import { Icon } from '@/components/Icon'
 import { PlayPauseButton } from '@/components/PlayPauseButton'
 import { spacing } from '@/components/theme'
 import { ThemedText } from '@/components/ThemedText'
+import { useRuntime } from '@/features/runtime/RuntimeContext'
 import { t } from '@/i18n'
 import type { VoiceNoteViewHandle } from '@/services/audio'
 import { useServices } from '@/services/ServicesContext'
@@ -21,6 +22,7 @@ export function VoiceNotePlayer({
 }: VoiceNotePlayerProps): ReactNode {
   const { audioPath, audioDurationSec, audioLevels } = voiceNote
   const { VoiceNoteView, fileSystem } = useServices()
+  const { diagnostics } = useRuntime()
   const viewRef = useRef<VoiceNoteViewHandle>(null)
   const [status, setStatus] = useState<'paused' | 'playing' | 'failed'>(
     'paused'
@@ -36,6 +38,16 @@ export function VoiceNotePlayer({
   function seekToFraction(fraction: number): void {
     setPositionSec(fraction * audioDurationSec)
     viewRef.current?.seek(fraction * audioDurationSec)
+  }
+
+  function togglePlaying(): void {
+    if (!isPlaying) diagnostics.track('voice_note_played', {})
+    setStatus(isPlaying ? 'paused' : 'playing')
+  }
+
+  function handleError(error: unknown): void {
+    diagnostics.recordError(error)
+    setStatus('failed')
   }
 
   function handleEnd(): void {
@@ -66,7 +78,7 @@ export function VoiceNotePlayer({
         iconSize={20}
         color="background"
         background="foreground"
-        onPress={() => setStatus(isPlaying ? 'paused' : 'playing')}
+        onPress={togglePlaying}
       />
       <View style={styles.body}>
         <VoiceNoteWaveform
@@ -96,7 +108,7 @@ export function VoiceNotePlayer({
             startPositionSec={positionSec}
             onProgress={setPositionSec}
             onEnd={handleEnd}
-            onError={() => setStatus('failed')}
+            onError={handleError}
           />
         )}
       </View>

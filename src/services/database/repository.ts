@@ -7,6 +7,8 @@ import { createSnapRepository, type SnapRepository } from './snaps'
 export interface Repository {
   projects: ProjectRepository
   snaps: SnapRepository
+  /** Lists the path of every voice note and imported file. */
+  listReferencedPaths(): Promise<string[]>
   /** `listener` is called after each committed write. */
   addChangeListener(listener: ChangeListener): void
 }
@@ -28,6 +30,13 @@ export async function openRepository(
   return {
     projects: createProjectRepository(connection),
     snaps: createSnapRepository(connection),
+    async listReferencedPaths() {
+      const rows = await connection.readRows<{ path: string }>(
+        `SELECT audioPath AS path FROM snaps WHERE audioPath IS NOT NULL
+         UNION ALL SELECT localPath FROM importedFiles`
+      )
+      return rows.map(({ path }) => path)
+    },
     addChangeListener: (listener) => connection.addChangeListener(listener),
   }
 }

@@ -5,6 +5,7 @@ import HapticFeedback from 'react-native-haptic-feedback'
 import { DIAGNOSTICS_ENDPOINT } from '@/config'
 import { fetchHeaders } from '../fetchHeaders'
 import type { Services } from '../services'
+import { addConnectionListener } from './addConnectionListener'
 import { addUncaughtErrorListener } from './addUncaughtErrorListener'
 import { audioSession } from './audioSession'
 import { diagnosticsStorage } from './diagnosticsStorage'
@@ -21,6 +22,7 @@ export function createNativeServices(): Services {
     openNotesDatabase: () => openSqlDatabase('notes.sqlite'),
     keyValueStorage: createAsyncStorage('hearmark'),
     fileSystem,
+    addConnectionListener,
     fetchHeaders,
     audioSession,
     recorder: createRecorder(),

@@ -10,17 +10,20 @@ import { SectionHeader } from '@/components/SectionHeader'
 import { useSheet } from '@/components/SheetHost'
 import { sizes, spacing } from '@/components/theme'
 import { useIsLandscape } from '@/components/useIsLandscape'
+import { usePlaybackState } from '@/features/playback/hooks'
 import { getArtworkColors } from '@/features/projects/getArtworkColors'
 import { useOpenSource } from '@/features/projects/useOpenSource'
 import { useRuntime } from '@/features/runtime/RuntimeContext'
 import { DeleteSnapSheet } from '@/features/snaps/DeleteSnapSheet'
 import { NoteTextField } from '@/features/snaps/NoteTextField'
 import { SaveFailureNotice } from '@/features/snaps/SaveFailureNotice'
+import { useIsNoteReadOnly } from '@/features/snaps/useIsNoteReadOnly'
 import { useSnapEditor } from '@/features/snaps/useSnapEditor'
 import { t } from '@/i18n'
 import type { Project, Snap } from '@/types/models'
 import { useUnsavedNoteGuard } from '../useUnsavedNoteGuard'
 import { NoteSummary } from './NoteSummary'
+import { ReadOnlyNote } from './ReadOnlyNote'
 import { VoiceNoteSection } from './VoiceNoteSection'
 
 type NoteDetailProps = { snap: Snap; project: Project }
@@ -32,6 +35,11 @@ export function NoteDetail({ snap, project }: NoteDetailProps): ReactNode {
   const openSource = useOpenSource()
   const editor = useSnapEditor(snap, project)
   const isLandscape = useIsLandscape()
+  const isReadOnly = useIsNoteReadOnly(project.sourceType)
+  const isMediaLoaded = usePlaybackState(
+    ({ media, loadStatus }) =>
+      media?.sourceKey === project.sourceKey && loadStatus === 'ready'
+  )
   useUnsavedNoteGuard(editor)
 
   async function deleteSnap(): Promise<void> {
@@ -62,6 +70,7 @@ export function NoteDetail({ snap, project }: NoteDetailProps): ReactNode {
     <Button
       icon="play"
       label={t('note.jump')}
+      disabled={isReadOnly && !isMediaLoaded}
       onPress={jumpToMoment}
       style={styles.jumpButton}
     />
@@ -78,6 +87,7 @@ export function NoteDetail({ snap, project }: NoteDetailProps): ReactNode {
           <IconButton
             icon="trash-2"
             label={t('common.delete')}
+            disabled={isReadOnly}
             onPress={confirmDeletion}
           />
         }
@@ -91,17 +101,23 @@ export function NoteDetail({ snap, project }: NoteDetailProps): ReactNode {
         )}
         <FormScrollView style={styles.fill}>
           {!isLandscape && summary}
-          <VoiceNoteSection editor={editor} />
-          <SectionHeader title={t('note.textNote')} />
-          <View style={styles.textNote}>
-            <NoteTextField
-              editor={editor}
-              height={isLandscape ? 72 : 170}
-              background="surface"
-              showsSaveStatus
-            />
-            <SaveFailureNotice editor={editor} />
-          </View>
+          {isReadOnly ? (
+            <ReadOnlyNote note={snap} />
+          ) : (
+            <>
+              <VoiceNoteSection editor={editor} />
+              <SectionHeader title={t('note.textNote')} />
+              <View style={styles.textNote}>
+                <NoteTextField
+                  editor={editor}
+                  height={isLandscape ? 72 : 170}
+                  background="surface"
+                  showsSaveStatus
+                />
+                <SaveFailureNotice editor={editor} />
+              </View>
+            </>
+          )}
         </FormScrollView>
         {!isLandscape && jumpButton}
       </View>

@@ -6,19 +6,29 @@ import type { IconName } from '@/components/Icon'
 import { Notice } from '@/components/Notice'
 import { TextButton } from '@/components/TextButton'
 import { spacing } from '@/components/theme'
+import type { PlaybackFailure } from '@/features/playback/hooks'
 import { useRuntime } from '@/features/runtime/RuntimeContext'
 import { t } from '@/i18n'
-import type { MediaFailure } from '@/services/video'
 import type { ProjectInput } from '@/types/models'
 import { getDisplayUrl } from '@/utils/url'
 
-type MediaFailureProps = { media: ProjectInput; failure: MediaFailure }
+type MediaFailureProps = { media: ProjectInput; failure: PlaybackFailure }
 
-function describeFailure({ failure }: MediaFailureProps): {
+function describeFailure({ media, failure }: MediaFailureProps): {
   icon: IconName
   title: string
   message: string
 } {
+  if (failure === 'offline') {
+    return {
+      icon: 'wifi-off',
+      title: t('common.noConnection'),
+      message:
+        media.mediaKind === 'unknown'
+          ? t('playback.offlineLink')
+          : t('playback.offlineProject'),
+    }
+  }
   return {
     icon: 'circle-alert',
     title: t('playback.cannotPlay'),
@@ -35,7 +45,9 @@ export function MediaFailureState(props: MediaFailureProps): ReactNode {
       {...describeFailure(props)}
       detail={sourceUrl ? getDisplayUrl(sourceUrl) : undefined}
     >
-      <Button label={t('common.retry')} onPress={() => playback.reload()} />
+      {props.failure !== 'offline' && (
+        <Button label={t('common.retry')} onPress={() => playback.reload()} />
+      )}
     </EmptyState>
   )
 }
@@ -47,7 +59,11 @@ export function MediaFailureNotice({
 }: MediaFailureProps & { isCompact: boolean }): ReactNode {
   const { playback } = useRuntime()
   const description = describeFailure(props)
-  const action = { label: t('common.retry'), onPress: () => playback.reload() }
+  // Reconnection retries by itself.
+  const action =
+    props.failure === 'offline'
+      ? undefined
+      : { label: t('common.retry'), onPress: () => playback.reload() }
 
   return (
     <ScrollView
@@ -63,7 +79,9 @@ export function MediaFailureNotice({
         />
       ) : (
         <EmptyState {...description}>
-          <TextButton {...action} variant="button" style={styles.action} />
+          {action && (
+            <TextButton {...action} variant="button" style={styles.action} />
+          )}
         </EmptyState>
       )}
     </ScrollView>

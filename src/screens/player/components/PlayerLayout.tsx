@@ -9,7 +9,7 @@ import { ScreenHeader } from '@/components/ScreenHeader'
 import { spacing } from '@/components/theme'
 import { ThemedText } from '@/components/ThemedText'
 import { useIsLandscape } from '@/components/useIsLandscape'
-import { usePlaybackState } from '@/features/playback/hooks'
+import { usePlaybackFailure } from '@/features/playback/hooks'
 import { PlaybackStatusBadge } from '@/features/playback/PlaybackStatusBadge'
 import { getArtworkColors } from '@/features/projects/getArtworkColors'
 import { useTimeline } from '@/features/snaps/queries'
@@ -35,7 +35,7 @@ export function PlayerLayout({ media }: PlayerLayoutProps): ReactNode {
   const rootRef = useRef<View>(null)
   const frame = useSafeAreaFrame()
   const insets = useSafeAreaInsets()
-  const failure = usePlaybackState((state) => state.failure)
+  const failure = usePlaybackFailure()
   const timelineQuery = useTimeline(media)
   const entries = timelineQuery.data ?? []
 

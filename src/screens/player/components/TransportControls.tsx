@@ -6,7 +6,10 @@ import { sizes, spacing } from '@/components/theme'
 import { ThemedText } from '@/components/ThemedText'
 import { Touchable } from '@/components/Touchable'
 import { usePlaybackState, useSkipStepSec } from '@/features/playback/hooks'
-import { isPlayRequested } from '@/features/playback/playbackState'
+import {
+  isPlayRequested,
+  PLAYBACK_RATES,
+} from '@/features/playback/playbackState'
 import { SKIP_STEPS_SEC } from '@/features/prefs/prefs'
 import { useRuntime } from '@/features/runtime/RuntimeContext'
 import { t } from '@/i18n'
@@ -16,12 +19,20 @@ export function TransportControls(): ReactNode {
   const { playback } = useRuntime()
   const isPlaying = usePlaybackState(isPlayRequested)
   const loadStatus = usePlaybackState((state) => state.loadStatus)
+  const rate = usePlaybackState((state) => state.rate)
   const skipStepSec = useSkipStepSec()
   const isDisabled = loadStatus !== 'ready'
 
   return (
     <View style={styles.controls}>
-      <View style={styles.skipButton} />
+      <OptionPill
+        label={t('playback.speed')}
+        values={PLAYBACK_RATES}
+        selectedValue={rate}
+        formatValue={(value) => t('playback.rate', { value })}
+        isDisabled={isDisabled}
+        onSelect={(value) => playback.setRate(value)}
+      />
       <SkipButton offsetSec={-skipStepSec} isDisabled={isDisabled} />
       <PlayPauseButton
         isPlaying={isPlaying}
