@@ -48,6 +48,31 @@ it('restores the playback profile when the recording profile is refused', async 
   )
 })
 
+describe('an interruption', () => {
+  async function interruptMedia() {
+    const { audioFocus, session } = createAudioFocus()
+    await audioFocus.acquire('media', jest.fn())
+    session.emitInterruption({ phase: 'began' })
+    await jest.advanceTimersByTimeAsync(0)
+    return session
+  }
+
+  it('keeps the focus request, so that its end is reported', async () => {
+    const session = await interruptMedia()
+
+    expect(session.deactivate).not.toHaveBeenCalled()
+  })
+
+  it('abandons focus at its end when no client resumes', async () => {
+    const session = await interruptMedia()
+
+    session.emitInterruption({ phase: 'ended', shouldResume: true })
+    await jest.advanceTimersByTimeAsync(0)
+
+    expect(session.deactivate).toHaveBeenCalledTimes(1)
+  })
+})
+
 describe('while recording over media', () => {
   async function acquireMediaAndRecording() {
     const { audioFocus, session } = createAudioFocus()

@@ -17,19 +17,23 @@ const PREEMPTED_CLIENTS: Record<AudioClient, AudioClient[]> = {
 export class AudioFocus {
   private readonly holders = new Map<AudioClient, FocusLossListener>()
   private readonly mutex = new Mutex()
+  private onResume: (() => void) | null = null
 
   constructor(
     private readonly session: AudioSession,
     private readonly diagnostics: Diagnostics
   ) {
-    session.addInterruptionListener(({ phase }) => {
-      if (phase === 'began')
+    session.addInterruptionListener((interruption) => {
+      // The session is not deactivated on `began`, because neither platform would then emit `ended`.
+      if (interruption.phase === 'began')
         this.revoke([...this.holders.keys()], 'interrupted')
+      else this.handleInterruptionEnd(interruption.shouldResume)
     })
   }
 
   /** Resolves when `client` may start. Rejects when the system refuses, as it does during a call. */
   async acquire(client: AudioClient, onLoss: FocusLossListener): Promise<void> {
+    this.onResume = null
     this.revoke(PREEMPTED_CLIENTS[client], 'preempted')
     this.holders.set(client, onLoss)
     try {
@@ -48,6 +52,22 @@ export class AudioFocus {
 
   isHeldBy(client: AudioClient): boolean {
     return this.holders.has(client)
+  }
+
+  /**
+   * Calls `onResume` when the current interruption ends and the system allows playback to resume.
+   * `acquire` cancels it, because an interruption by another media app never ends.
+   */
+  scheduleResume(onResume: () => void): void {
+    this.onResume = onResume
+  }
+
+  private handleInterruptionEnd(shouldResume: boolean): void {
+    if (shouldResume) this.onResume?.()
+    this.onResume = null
+    // Android has returned audio focus to the app, even when no client needs it.
+    if (this.holders.size === 0)
+      this.updateSession().catch(this.diagnostics.recordError)
   }
 
   private revoke(clients: AudioClient[], reason: FocusLossReason): void {

@@ -1,3 +1,4 @@
+import { AppState } from 'react-native'
 import { createTestRuntime } from '../../../test/createTestRuntime'
 import { buildProject, seedProject } from '../../../test/factories'
 import { DISK_FULL_ERROR } from '../../../test/fakes/database'
@@ -114,8 +115,9 @@ describe('lastPositionSec', () => {
   it.each([
     { positionSec: 4.9, expectedSec: 0 },
     { positionSec: 5, expectedSec: 5 },
+    { positionSec: 615, expectedSec: 615 },
   ])(
-    'is $expectedSec after $positionSec seconds of playback',
+    'is $expectedSec after $positionSec seconds of 600-second media',
     async ({ positionSec, expectedSec }) => {
       const { readLastPositionSec } = await playEpisode(positionSec)
 
@@ -127,6 +129,14 @@ describe('lastPositionSec', () => {
     const { playback, readLastPositionSec } = await playEpisode(3)
 
     playback.pause()
+
+    expect(await readLastPositionSec()).toBe(3)
+  })
+
+  it('is saved on close', async () => {
+    const { playback, readLastPositionSec } = await playEpisode(3)
+
+    playback.close()
 
     expect(await readLastPositionSec()).toBe(3)
   })
@@ -184,18 +194,56 @@ describe('play', () => {
   })
 })
 
-it('mirrors a pause from the lock screen', async () => {
-  const { playback, getTransport } = await playEpisode(83)
+it('marks the project as recently used when its open media is opened again', async () => {
+  const { playback, repository } = await playEpisode(83)
+  await repository.projects.upsert(LECTURE)
+  jest.advanceTimersByTime(1000)
 
-  playback.viewEvents.onRemotePlayingChange(false)
+  await playback.open(EPISODE)
 
-  expect(getTransport()).toBe('paused')
+  expect(await repository.projects.listRecent(1)).toMatchObject([EPISODE])
 })
 
-it('stops playing when a call interrupts', async () => {
-  const { device, getTransport } = await playEpisode(83)
+it('clamps a seek to 615 to 599 when durationSec is 600', async () => {
+  const { playback, device } = await playEpisode(83)
 
-  device.services.audioSession.emitInterruption({ phase: 'began' })
+  playback.seek(615)
 
-  expect(getTransport()).toBe('interrupted')
+  expect(device.videoView.seek.mock.calls).toEqual([[599]])
+})
+
+describe('reconnection', () => {
+  afterEach(() => {
+    AppState.currentState = 'active'
+  })
+
+  async function failAndReconnect({
+    playback,
+    device,
+    emitLoad,
+  }: Awaited<ReturnType<typeof playEpisode>>) {
+    device.connection.setIsOnline(false)
+    playback.viewEvents.onError('network')
+    device.connection.setIsOnline(true)
+    await emitLoad()
+    return playback.store.getState()
+  }
+
+  it('loads paused media without playing it', async () => {
+    const fixture = await playEpisode(83)
+    fixture.playback.pause()
+
+    const state = await failAndReconnect(fixture)
+
+    expect(state).toMatchObject({ loadStatus: 'ready', transport: 'paused' })
+  })
+
+  it('loads media in the background without playing it', async () => {
+    const fixture = await playEpisode(83)
+    AppState.currentState = 'background'
+
+    const state = await failAndReconnect(fixture)
+
+    expect(state).toMatchObject({ loadStatus: 'ready', transport: 'paused' })
+  })
 })

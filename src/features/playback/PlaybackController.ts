@@ -14,8 +14,9 @@ import type {
   MediaFailure,
   VideoViewEvents,
 } from '@/services/video'
-import type { Project, ProjectSource } from '@/types/models'
+import type { ProjectSource } from '@/types/models'
 import { clampSeekTarget } from './clampSeekTarget'
+import { getResumePositionSec } from './getResumePositionSec'
 import {
   CLOSED_STATE,
   isPlayRequested,
@@ -26,12 +27,8 @@ import { Playhead } from './Playhead'
 
 /** Measured in media time, because Android runs no timers while the screen is locked. */
 const POSITION_SAVE_INTERVAL_SEC = 5
-
-function getResumePositionSec(project: Project | null): number {
-  if (!project || project.durationSec === null) return 0
-  const hasEnded = Math.abs(project.durationSec - project.lastPositionSec) < 1
-  return hasEnded ? 0 : project.lastPositionSec
-}
+/** iOS pauses the player for a call, and that event can precede the interruption event by up to this delay. */
+const MAX_INTERRUPTION_DELAY_MS = 1000
 
 /** Controls the app's one media player, which `PlaybackHost` renders from `store`. */
 export class PlaybackController {
@@ -42,13 +39,14 @@ export class PlaybackController {
   }))
   readonly playhead = new Playhead()
   private savedPositionSec = 0
+  private remotePauseTimeMs = -Infinity
 
   readonly viewEvents: VideoViewEvents = {
     onLoad: (loadedMedia) => this.handleLoad(loadedMedia),
     onProgress: (positionSec) => this.handleProgress(positionSec),
     onBufferingChange: (isBuffering) => this.store.setState({ isBuffering }),
     onRemotePlayingChange: (isPlaying) =>
-      isPlaying ? this.handleRemotePlay() : this.pause(),
+      isPlaying ? this.handleRemotePlay() : this.handleRemotePause(),
     onEnd: () => this.handleEnd(),
     onError: (failure) => this.handleFailure(failure),
   }
@@ -57,10 +55,6 @@ export class PlaybackController {
     private readonly core: CoreDependencies,
     private readonly audioFocus: AudioFocus
   ) {
-    core.services.audioSession.addInterruptionListener((interruption) => {
-      if (interruption.phase === 'ended')
-        this.handleInterruptionEnd(interruption.shouldResume)
-    })
     core.connectivity.subscribe(({ isOnline }, previous) => {
       if (isOnline && !previous.isOnline) this.handleReconnection()
     })
@@ -73,6 +67,7 @@ export class PlaybackController {
   /** Plays `source` from `startSec`, or else from where its project was left. */
   async open(source: ProjectSource, startSec?: number): Promise<void> {
     if (this.state.media?.sourceKey === source.sourceKey) {
+      this.saveProject()
       if (startSec !== undefined) this.seek(startSec)
       void this.play()
       return
@@ -164,6 +159,16 @@ export class PlaybackController {
       .catch(this.core.diagnostics.recordError)
   }
 
+  /** Creates the project of the loaded media, or marks it as recently used. */
+  private saveProject(): void {
+    const { media, loadStatus } = this.state
+    if (!media || loadStatus !== 'ready') return
+    // Playback continues after a failed write. SNAP writes the project again and reports a failure.
+    this.core.repository.projects
+      .upsert(media)
+      .catch(this.core.diagnostics.recordError)
+  }
+
   private async startPlaying(): Promise<void> {
     try {
       await this.audioFocus.acquire('media', (reason) =>
@@ -181,11 +186,17 @@ export class PlaybackController {
   }
 
   private handleFocusLoss(reason: FocusLossReason): void {
-    if (!isPlayRequested(this.state)) return
+    const wasPlaying =
+      isPlayRequested(this.state) ||
+      Date.now() - this.remotePauseTimeMs < MAX_INTERRUPTION_DELAY_MS
+    if (!wasPlaying) return
     this.pause()
     if (reason !== 'interrupted') return
     this.core.diagnostics.track('playback_interrupted', {})
     this.store.setState({ transport: 'interrupted' })
+    this.audioFocus.scheduleResume(() => {
+      if (this.state.transport === 'interrupted') void this.play()
+    })
   }
 
   /** The player is already running, so a refusal of audio focus must change the state back to pause it. */
@@ -195,11 +206,9 @@ export class PlaybackController {
     void this.startPlaying()
   }
 
-  private handleInterruptionEnd(shouldResume: boolean): void {
-    const { transport, loadStatus } = this.state
-    if (transport !== 'interrupted' || loadStatus === 'failed') return
-    if (shouldResume) void this.play()
-    else this.pause()
+  private handleRemotePause(): void {
+    if (isPlayRequested(this.state)) this.remotePauseTimeMs = Date.now()
+    this.pause()
   }
 
   /** In the background the media loads but stays paused, because the user may have stopped listening long ago. */
@@ -223,10 +232,7 @@ export class PlaybackController {
       mediaKind,
       isLive: durationSec === null,
     })
-    // Playback continues after a failed write. SNAP writes the project again and reports a failure.
-    this.core.repository.projects
-      .upsert(media)
-      .catch(this.core.diagnostics.recordError)
+    this.saveProject()
     if (this.playhead.positionSec > 0) this.seek(this.playhead.positionSec)
     if (transport !== 'starting') return
     // A voice note that started during the load is the user's later request.

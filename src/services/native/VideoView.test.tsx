@@ -78,6 +78,12 @@ describe('configuration', () => {
     expect(getVideoProps()[name]).toBe(true)
   })
 
+  it('passes the title to the lock screen', () => {
+    render(createView())
+
+    expect(getVideoProps().source.metadata).toEqual({ title: 'Episode' })
+  })
+
   it('lowercases only the scheme of the URI', () => {
     render(createView({ uri: 'HTTPS://a.test/Ep.MP3?S=a~b%2F' }))
 
@@ -237,6 +243,14 @@ describe('onRemotePlayingChange', () => {
     emitPlayingChange(false)
 
     expect(mockPlayer.pause).toHaveBeenCalledTimes(1)
+    expect(props.onRemotePlayingChange.mock.calls).toEqual([[false]])
+  })
+
+  it('reports unplugged headphones while paused', () => {
+    renderLoadedView({ isPlaying: false })
+
+    emitEvent('onAudioBecomingNoisy')
+
     expect(props.onRemotePlayingChange.mock.calls).toEqual([[false]])
   })
 

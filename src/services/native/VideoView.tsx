@@ -69,6 +69,7 @@ export function VideoView({
 
   // Volume and pause state use commands, because Android applies no props while the app is in the
   // background. They wait for the load, because a command is lost until the native view exists.
+  // React runs the effects of a store update in a microtask, so Android's suspended timers do not delay them.
   useEffect(() => {
     if (isLoaded) videoRef.current?.setVolume(volume)
   }, [isLoaded, volume])
@@ -121,8 +122,8 @@ export function VideoView({
   }
 
   // Android keeps playing when headphones are unplugged. iOS pauses, which changes the rate.
+  // A paused player reports it too, so that playback does not resume on the speaker after a call.
   function handleAudioBecomingNoisy(): void {
-    if (!isPlaying) return
     sendPlayingCommand(false)
     onRemotePlayingChange(false)
   }
