@@ -45,12 +45,22 @@ describe('queryPositionSec', () => {
 
     expect(await playhead.queryPositionSec()).toBe(83)
   })
+
+  it('returns 83 when a paused player ends a seek to 83 at 82.99', async () => {
+    const { playhead, view } = createPlayhead(300)
+    playhead.seek(83)
+
+    playhead.handleProgress(82.99)
+    view.getPositionSec.mockResolvedValue(82.99)
+
+    expect(await playhead.queryPositionSec()).toBe(83)
+  })
 })
 
 describe('after a seek from 300 to 83', () => {
   it.each([
     ['ignores progress from before the seek', [300.25], 83],
-    ['does not report the second before the target', [82.99], 83],
+    ['does not report the second before the target', [82.99, 82.99], 83],
     ['follows progress from the target', [83, 83.25], 83.25],
     ['follows a later lock-screen skip', [83, 73], 73],
     ['follows a seek that ended elsewhere', Array<number>(9).fill(90), 90],

@@ -5,6 +5,7 @@ import { withTimeout } from '@/utils/withTimeout'
 /** Short enough for the Recording panel to appear within 50 ms of the tap. */
 const POSITION_TIMEOUT_MS = 30
 const SEEK_TOLERANCE_SEC = 1.5
+const SEEK_ROUNDING_ERROR_SEC = 0.1
 /** About two seconds of playback. After that, the seek is assumed to have ended elsewhere. */
 const MAX_STALE_EVENT_COUNT = 8
 
@@ -14,6 +15,7 @@ export class Playhead {
   private view: VideoViewHandle | null = null
   /** Positive while a seek is pending: the number of stale progress events still to ignore. */
   private staleEventBudget = 0
+  private seekTargetSec = 0
 
   readonly attachView = (view: VideoViewHandle | null): void => {
     this.view = view
@@ -24,33 +26,44 @@ export class Playhead {
     return this.store.getState().positionSec
   }
 
-  /** Sets the position of media that has not loaded yet. */
+  /** Sets the position without a seek: before the media has loaded, or at its end. */
   reset(positionSec: number): void {
     this.staleEventBudget = 0
+    this.seekTargetSec = 0
     this.store.setState({ positionSec })
   }
 
   seek(positionSec: number): void {
     this.staleEventBudget = MAX_STALE_EVENT_COUNT
+    this.seekTargetSec = positionSec
     this.store.setState({ positionSec })
     this.view?.seek(positionSec)
   }
 
   /** The player keeps reporting its previous position until a seek completes. */
   handleProgress(positionSec: number): void {
-    const distanceSec = Math.abs(positionSec - this.positionSec)
-    if (this.staleEventBudget === 0) this.reset(positionSec)
-    else if (distanceSec > SEEK_TOLERANCE_SEC) this.staleEventBudget--
-    // A seek to 83 can report 82.99, which would display as the previous second.
-    else this.reset(Math.max(positionSec, this.positionSec))
+    const distanceSec = Math.abs(positionSec - this.seekTargetSec)
+    if (this.staleEventBudget > 0 && distanceSec > SEEK_TOLERANCE_SEC) {
+      this.staleEventBudget--
+      return
+    }
+    this.staleEventBudget = 0
+    this.store.setState({ positionSec: this.roundToSeekTarget(positionSec) })
   }
 
   /** Asks the player, and falls back to the last reported position when it fails or times out. */
   async queryPositionSec(): Promise<number> {
     const fallbackSec = this.positionSec
     if (!this.view || this.staleEventBudget > 0) return fallbackSec
-    return withTimeout(this.view.getPositionSec(), POSITION_TIMEOUT_MS).catch(
+    return withTimeout(this.view.getPositionSec(), POSITION_TIMEOUT_MS).then(
+      (positionSec) => this.roundToSeekTarget(positionSec),
       () => fallbackSec
     )
+  }
+
+  /** A seek to 83 can end at 82.99, which would be displayed and saved as the previous second. */
+  private roundToSeekTarget(positionSec: number): number {
+    const errorSec = Math.abs(positionSec - this.seekTargetSec)
+    return errorSec < SEEK_ROUNDING_ERROR_SEC ? this.seekTargetSec : positionSec
   }
 }
