@@ -8,7 +8,6 @@ import {
   type SyntheticEvent,
 } from 'react'
 import type { MediaFailure, VideoViewProps } from '@/services/video'
-import { setElementPlaying } from './mediaElement'
 
 type VideoEvent = SyntheticEvent<HTMLVideoElement>
 
@@ -51,9 +50,15 @@ export function VideoView({
     }
   }, [])
 
-  const handleBlocked = useEffectEvent(() => onRemotePlayingChange(false))
+  // `NotAllowedError` is the autoplay policy. `play` also rejects after a `pause` call, and after a load
+  // failure, which the `error` event reports.
+  const handlePlayError = useEffectEvent((error: DOMException) => {
+    if (error.name === 'NotAllowedError') onRemotePlayingChange(false)
+  })
   useEffect(() => {
-    setElementPlaying(videoRef.current!, isPlaying, () => handleBlocked())
+    const video = videoRef.current!
+    if (isPlaying) video.play().catch((error) => handlePlayError(error))
+    else video.pause()
   }, [isPlaying])
 
   useEffect(() => {
