@@ -14,8 +14,13 @@ import { SnapPulse } from '@/features/snaps/SnapPulse'
 import { t } from '@/i18n'
 import type { AppNavigation } from '@/navigation/routes'
 import { formatTime } from '@/utils/formatTime'
-import { usePlaybackFailure, usePlaybackState, usePosition } from './hooks'
-import { getPlaybackStatus, isPlayRequested } from './playbackState'
+import {
+  usePlaybackFailure,
+  usePlaybackState,
+  usePlaybackStatusText,
+  usePosition,
+} from './hooks'
+import { isPlayRequested } from './playbackState'
 
 export function MiniPlayer(): ReactNode {
   const { diagnostics, playback, snapPanel } = useRuntime()
@@ -82,13 +87,11 @@ export function MiniPlayer(): ReactNode {
   )
 }
 
-function StatusLine({
-  durationSec,
-}: {
-  durationSec: number | null
-}): ReactNode {
+type StatusLineProps = { durationSec: number | null }
+
+function StatusLine({ durationSec }: StatusLineProps): ReactNode {
   const elapsed = usePosition(formatTime)
-  const status = usePlaybackState(getPlaybackStatus)
+  const statusText = usePlaybackStatusText()
   const failure = usePlaybackFailure()
 
   function getText(): string {
@@ -96,7 +99,7 @@ function StatusLine({
       return failure === 'offline'
         ? t('common.noConnection')
         : t('playback.cannotPlay')
-    if (status) return t(`playback.status.${status}`)
+    if (statusText) return statusText
     return `${elapsed} / ${durationSec === null ? t('playback.live') : formatTime(durationSec)}`
   }
 
@@ -113,7 +116,9 @@ function StatusLine({
   )
 }
 
-function ProgressLine({ durationSec }: { durationSec: number }): ReactNode {
+type ProgressLineProps = { durationSec: number }
+
+function ProgressLine({ durationSec }: ProgressLineProps): ReactNode {
   return (
     <ProgressBar
       fraction={usePosition(Math.floor) / durationSec}

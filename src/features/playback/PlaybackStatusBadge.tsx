@@ -3,24 +3,23 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native'
 import { Icon } from '@/components/Icon'
 import { colors, radii, spacing } from '@/components/theme'
 import { ThemedText } from '@/components/ThemedText'
-import { t } from '@/i18n'
-import { usePlaybackState } from './hooks'
-import { getPlaybackStatus } from './playbackState'
+import { usePlaybackState, usePlaybackStatusText } from './hooks'
 
 /** Centres itself over the waveform or the video. */
 export function PlaybackStatusBadge(): ReactNode {
-  const status = usePlaybackState(getPlaybackStatus)
-  if (!status) return null
+  const statusText = usePlaybackStatusText()
+  const hasEnded = usePlaybackState((state) => state.transport === 'ended')
+  if (!statusText) return null
   return (
     <View style={styles.overlay}>
       <View aria-live="polite" style={styles.badge}>
-        {status === 'ended' ? (
+        {hasEnded ? (
           <Icon name="check" size={18} color="accent" />
         ) : (
           <ActivityIndicator color={colors.accent} />
         )}
         <ThemedText variant="label" isCompact>
-          {t(`playback.status.${status}`)}
+          {statusText}
         </ThemedText>
       </View>
     </View>

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native'
-import { useEffect } from 'react'
+import { useEffect, useSyncExternalStore } from 'react'
 import { AppState } from 'react-native'
 import {
   Easing,
@@ -11,6 +11,7 @@ import { useStore } from 'zustand'
 import type { SkipStepSec } from '@/features/prefs/prefs'
 import { useRuntime } from '@/features/runtime/RuntimeContext'
 import { useIsOnline } from '@/features/runtime/useIsOnline'
+import { t } from '@/i18n'
 import type { MediaFailure } from '@/services/video'
 import type { PlaybackState } from './playbackState'
 
@@ -35,12 +36,29 @@ export function usePlaybackFailure(): PlaybackFailure | null {
   )
 }
 
-/** Re-renders only when the value that `selector` derives from the position changes. */
+/** Returns the text of the temporary state to show over the media, if there is one. */
+export function usePlaybackStatusText(): string | null {
+  const isOnline = useIsOnline()
+  return usePlaybackState(({ media, loadStatus, transport, isBuffering }) => {
+    if (loadStatus === 'loading') return t('playback.status.loading')
+    if (transport === 'ended') return t('playback.status.ended')
+    if (!isBuffering || transport !== 'playing') return null
+    // A player whose buffer is empty can wait for a long time before it reports an error.
+    return !isOnline && media?.sourceType === 'url'
+      ? t('common.noConnection')
+      : t('playback.status.buffering')
+  })
+}
+
+const skipSubscription = () => (): void => {}
+
+/** Re-renders only when the value that `selector` derives from the position changes, and never on a covered screen. */
 export function usePosition<Value>(
   selector: (positionSec: number) => Value
 ): Value {
   const { playhead } = useRuntime().playback
-  return useStore(playhead.store, ({ positionSec }) => selector(positionSec))
+  const subscribe = useIsFocused() ? playhead.store.subscribe : skipSubscription
+  return useSyncExternalStore(subscribe, () => selector(playhead.positionSec))
 }
 
 export function useSkipStepSec(): SkipStepSec {

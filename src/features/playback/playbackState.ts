@@ -33,12 +33,3 @@ export const CLOSED_STATE: Omit<PlaybackState, 'loadId' | 'rate'> = {
 export function isPlayRequested({ transport }: PlaybackState): boolean {
   return transport === 'starting' || transport === 'playing'
 }
-
-/** Returns the temporary state to show over the media, if there is one. */
-export function getPlaybackStatus(
-  state: PlaybackState
-): 'loading' | 'buffering' | 'ended' | null {
-  if (state.loadStatus === 'loading') return 'loading'
-  if (state.transport === 'ended') return 'ended'
-  return state.isBuffering && state.transport === 'playing' ? 'buffering' : null
-}
