@@ -146,6 +146,7 @@ describe('start', () => {
 
     const notification = {
       title: 'Recording a voice note',
+      pauseActionTitle: 'Stop',
       smallIconResourceName: 'ic_notification',
     }
     expect(

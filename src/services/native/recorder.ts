@@ -58,6 +58,7 @@ async function showNotification(): Promise<void> {
   await RecordingNotificationManager.show({
     title: t('recording.notificationTitle'),
     contentText: t('recording.notificationText'),
+    pauseActionTitle: t('recording.notificationStop'),
     smallIconResourceName: 'ic_notification',
     usesChronometer: true,
   })
