@@ -3,11 +3,10 @@ import { useEffect, type ReactNode } from 'react'
 import { SheetHost } from '@/components/SheetHost'
 import { showToast } from '@/components/Toast'
 import { PlaybackHost } from '@/features/playback/PlaybackHost'
+import { describeRecoveries } from '@/features/recording/describeRecoveries'
 import type { Runtime } from '@/features/runtime/runtime'
 import { RuntimeProvider } from '@/features/runtime/RuntimeContext'
 import { RecordingPanel } from '@/features/snaps/RecordingPanel'
-import { t } from '@/i18n'
-import { formatTime } from '@/utils/formatTime'
 import { AppNavigator } from './AppNavigator'
 
 type AppShellProps = { runtime: Runtime }
@@ -17,16 +16,8 @@ export function AppShell({ runtime }: AppShellProps): ReactNode {
   const { playback, snapPanel, queryClient } = runtime
 
   useEffect(() => {
-    for (const { timeSec, hasVoiceNote } of runtime.recoveries.splice(0)) {
-      showToast(
-        t(
-          hasVoiceNote
-            ? 'recording.recovered'
-            : 'recording.recoveredWithoutAudio',
-          { time: formatTime(timeSec) }
-        )
-      )
-    }
+    const toast = describeRecoveries(runtime.recoveries.splice(0))
+    if (toast) showToast(toast.message, toast.type)
   }, [runtime])
 
   // The shell unmounts when the error boundary catches an error or Android destroys the activity.

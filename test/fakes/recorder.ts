@@ -11,6 +11,7 @@ let recordingNumber = 100_000
 export function createFakeRecorder(files: Map<string, FakeFile>) {
   let options: RecorderOptions | null = null
   let elapsedSec = 0
+  const directoriesWithAudio = new Set<string>()
 
   function writeSegments(
     { segmentDirectory }: RecorderOptions,
@@ -66,9 +67,11 @@ export function createFakeRecorder(files: Map<string, FakeFile>) {
   return {
     ...service,
     isRecording: () => options !== null,
+    hasRecordedInto: (directory: string) => directoriesWithAudio.has(directory),
     /** Appends `durationSec` of audio to the current recording. */
     emitAudio(durationSec: number, amplitude = 0.1) {
       if (!options) return
+      if (durationSec > 0) directoriesWithAudio.add(options.segmentDirectory)
       elapsedSec += durationSec
       writeSegments(options, false)
       options.onProgress({ elapsedSec, amplitude })

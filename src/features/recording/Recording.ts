@@ -3,8 +3,15 @@ import { createStore } from 'zustand'
 import type { EventProps } from '@/features/diagnostics/eventRegistry'
 import type { CoreDependencies } from '@/features/runtime/runtime'
 import type { VoiceNote } from '@/types/models'
-import { getSegmentDirectory, joinRecording } from './recordingFiles'
+import {
+  getSegmentDirectory,
+  joinRecording,
+  listPlayableSegments,
+} from './recordingFiles'
 import type { StopReason, VoiceRecorder } from './VoiceRecorder'
+
+/** A shorter recording can end before the encoder writes its first frame. */
+const MIN_ENCODED_SEC = 1
 
 export type RecordingNotice = Exclude<StopReason, 'user'> | 'tooShort'
 
@@ -24,6 +31,10 @@ type RecordingState = {
   notice: RecordingNotice | null
 }
 
+function isFailure(notice: RecordingNotice | null): boolean {
+  return notice === 'diskFull' || notice === 'recorderFailed'
+}
+
 /** True from the request to record until the audio is stored or has failed. */
 export function isRecordingActive({ status }: RecordingState): boolean {
   return (
@@ -39,6 +50,8 @@ export class Recording {
   }))
   private readonly mutex = new Mutex()
   private levels: number[] = []
+  /** True when the recorder closed a segment with audio, so finding none is a read failure. */
+  private expectsAudio = false
 
   constructor(
     private readonly core: CoreDependencies,
@@ -53,8 +66,7 @@ export class Recording {
   }
 
   get hasFailed(): boolean {
-    const { notice } = this.store.getState()
-    return notice === 'diskFull' || notice === 'recorderFailed'
+    return isFailure(this.store.getState().notice)
   }
 
   start(): Promise<void> {
@@ -68,12 +80,20 @@ export class Recording {
         }
         // Segments that an earlier editor could not join stay, and are joined with this recording.
         if (previousStatus === 'saved') await this.removeSegments()
-        await this.voiceRecorder.start(this.snapId, (reason) =>
-          this.stop(reason)
+        const hasStarted = await this.voiceRecorder.start(
+          this.snapId,
+          (reason) => this.stop(reason)
         )
-        this.store.setState({ status: 'recording' })
+        this.store.setState(
+          hasStarted
+            ? { status: 'recording' }
+            : { status: previousStatus, notice: 'interrupted' }
+        )
       } catch (error) {
         const notice = await this.voiceRecorder.classifyError(error)
+        await this.removeEmptyRecording().catch(
+          this.core.diagnostics.recordError
+        )
         this.store.setState({ status: previousStatus, notice })
         this.trackEnd('failed', notice, 0)
       }
@@ -89,7 +109,11 @@ export class Recording {
       this.store.setState({ status: 'stopping' })
       const { levels, failure } = await this.voiceRecorder.stop()
       this.levels = levels
-      const notice = reason === 'user' ? failure : reason
+      const notice =
+        reason === 'user' || failure === 'diskFull' ? failure : reason
+      const { elapsedSec } = this.voiceRecorder.store.getState()
+      this.expectsAudio =
+        !failure && !isFailure(notice) && elapsedSec >= MIN_ENCODED_SEC
       this.trackEnd(await this.joinSegments(notice), notice ?? 'user')
     })
   }
@@ -106,11 +130,16 @@ export class Recording {
     })
   }
 
-  /** Call when a row references the joined file although `onRecorded` failed to write it. */
-  removeJoinedSegments(): Promise<void> {
+  /**
+   * Runs `writeNote`, then removes the segments that a failed `onRecorded` left.
+   * It holds the mutex throughout, so no join can produce an unwritten voice note in between.
+   */
+  commitNote(writeNote: () => Promise<boolean>): Promise<boolean> {
     return this.mutex.runExclusive(async () => {
-      if (this.status !== 'saved') return
-      await this.removeSegments().catch(this.core.diagnostics.recordError)
+      const isWritten = await writeNote()
+      if (isWritten && this.status === 'saved')
+        await this.removeSegments().catch(this.core.diagnostics.recordError)
+      return isWritten
     })
   }
 
@@ -125,6 +154,9 @@ export class Recording {
         this.levels
       )
       if (!voiceNote) {
+        if (this.expectsAudio)
+          throw new Error(`Cannot read the segment of snap ${this.snapId}`)
+        await this.removeSegments().catch(this.core.diagnostics.recordError)
         this.store.setState({ status: 'idle', notice: notice ?? 'tooShort' })
         return this.hasFailed ? 'failed' : 'tooShort'
       }
@@ -150,6 +182,12 @@ export class Recording {
       stopReason,
       durationSec,
     })
+  }
+
+  /** A failed start leaves an empty segment, which the next launch would report as a recovery. */
+  private async removeEmptyRecording(): Promise<void> {
+    const paths = await listPlayableSegments(this.core.services, this.snapId)
+    if (paths.length === 0) await this.removeSegments()
   }
 
   private removeSegments(): Promise<void> {

@@ -3,14 +3,12 @@ import { createStore } from 'zustand'
 import type { AudioFocus } from '@/features/audioFocus/AudioFocus'
 import type { CoreDependencies } from '@/features/runtime/runtime'
 import type { MicrophoneStatus, RecorderProgress } from '@/services/audio'
-import { getStorageFailure } from '@/utils/storageFailure'
 import { convertAmplitudeToLevel, resampleLevels } from './levels'
-import { getSegmentDirectory } from './recordingFiles'
+import { getSegmentDirectory, isDiskFull } from './recordingFiles'
 
 export const MAX_RECORDING_SEC = 600
 const STORED_LEVEL_COUNT = 64
-/** Encoders report a full disk without naming it, so a failure below this much free space counts as one. */
-const LOW_DISK_BYTES = 5 * 1024 ** 2
+const SILENCE_WARNING_SEC = 3
 
 export type RecorderFailure = 'diskFull' | 'recorderFailed'
 export type StopReason = 'user' | 'timeLimit' | 'interrupted' | RecorderFailure
@@ -22,6 +20,13 @@ type VoiceRecorderState = {
   elapsedSec: number
   /** One value for each progress event of the current recording. */
   levels: number[]
+  /** False while every sample of the current recording is zero. */
+  hasSignal: boolean
+}
+
+/** Android does not refuse a recording during a call or with the microphone toggled off. It delivers zeros. */
+export function isInputSilenced(state: VoiceRecorderState): boolean {
+  return !state.hasSignal && state.elapsedSec >= SILENCE_WARNING_SEC
 }
 
 /** Owns the microphone: its permission, its audio focus and the order of its native calls. */
@@ -31,6 +36,7 @@ export class VoiceRecorder {
     isMicrophoneOpen: false,
     elapsedSec: 0,
     levels: [],
+    hasSignal: false,
   }))
   private readonly mutex = new Mutex()
   /** Android reports a denial only in reply to a request. */
@@ -74,20 +80,32 @@ export class VoiceRecorder {
       .catch(this.core.diagnostics.recordError)
   }
 
-  /** `onStopRequest` reports each reason to end the recording. The caller then calls `stop`. */
+  /**
+   * `onStopRequest` reports each reason to end the recording. The caller then calls `stop`.
+   * Resolves with false when an interruption arrives before the microphone opens.
+   */
   start(
     snapId: string,
     onStopRequest: (reason: StopReason) => void
-  ): Promise<void> {
+  ): Promise<boolean> {
     return this.mutex.runExclusive(async () => {
       if (this.store.getState().isMicrophoneOpen) {
         throw new Error(`Cannot record snap ${snapId} during another recording`)
       }
-      this.store.setState({ isMicrophoneOpen: true, elapsedSec: 0, levels: [] })
+      this.store.setState({
+        isMicrophoneOpen: true,
+        elapsedSec: 0,
+        levels: [],
+        hasSignal: false,
+      })
       try {
         await this.audioFocus.acquire('recording', () =>
           onStopRequest('interrupted')
         )
+        if (!this.audioFocus.isHeldBy('recording')) {
+          await this.releaseMicrophone()
+          return false
+        }
         await this.core.services.recorder.start({
           segmentDirectory: getSegmentDirectory(snapId),
           onProgress: (progress) => {
@@ -99,6 +117,7 @@ export class VoiceRecorder {
           onError: (error) => this.classifyError(error).then(onStopRequest),
           onStopRequest: () => onStopRequest('user'),
         })
+        return true
       } catch (error) {
         await this.releaseMicrophone()
         throw error
@@ -125,17 +144,15 @@ export class VoiceRecorder {
   /** Records `error` and resolves with the cause to show. */
   async classifyError(error: unknown): Promise<RecorderFailure> {
     this.core.diagnostics.recordError(error)
-    const freeBytes = await this.core.services.fileSystem
-      .getFreeBytes()
-      .catch(() => Infinity)
-    const isDiskFull =
-      getStorageFailure(error) === 'diskFull' || freeBytes < LOW_DISK_BYTES
-    return isDiskFull ? 'diskFull' : 'recorderFailed'
+    return (await isDiskFull(this.core.services, error))
+      ? 'diskFull'
+      : 'recorderFailed'
   }
 
   private handleProgress({ elapsedSec, amplitude }: RecorderProgress): void {
-    this.store.setState(({ levels }) => ({
+    this.store.setState(({ levels, hasSignal }) => ({
       elapsedSec,
+      hasSignal: hasSignal || amplitude > 0,
       levels: [...levels, convertAmplitudeToLevel(amplitude)],
     }))
   }

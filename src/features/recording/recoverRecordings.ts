@@ -1,18 +1,21 @@
 import type { CoreDependencies } from '@/features/runtime/runtime'
 import type { Snap } from '@/types/models'
+import type { StorageFailure } from '@/utils/storageFailure'
 import {
   getSegmentDirectory,
+  isDiskFull,
   joinRecording,
   RECORDINGS_DIRECTORY,
 } from './recordingFiles'
 
-export type Recovery = { timeSec: number; hasVoiceNote: boolean }
+export type RecoveredNote = { timeSec: number; hasVoiceNote: boolean }
+export type Recovery = RecoveredNote | { failure: StorageFailure }
 
 /** Resolves with null when the segments are already part of the snap's voice note. */
 async function attachSegments(
   { services, repository }: CoreDependencies,
   snap: Snap
-): Promise<Recovery | null> {
+): Promise<RecoveredNote | null> {
   const voiceNote = await joinRecording(services, snap.id, [])
   if (!voiceNote) return { timeSec: snap.timeSec, hasVoiceNote: false }
   // The process ended after it stored the joined file and before it removed the segments.
@@ -25,7 +28,7 @@ async function attachSegments(
 
 /**
  * Attaches the finished segments of each interrupted recording to its snap.
- * After a failure the segments stay for the next launch. `removeUnreferencedFiles` removes a replaced file.
+ * After a failure the segments stay for the next launch. `repairStorage` removes a replaced file.
  */
 export async function recoverRecordings(
   core: CoreDependencies
@@ -47,9 +50,13 @@ export async function recoverRecordings(
           hasVoiceNote: recovery.hasVoiceNote,
         })
       }
-      await services.fileSystem.remove(getSegmentDirectory(snapId))
+      await services.fileSystem
+        .remove(getSegmentDirectory(snapId))
+        .catch(diagnostics.recordError)
     } catch (error) {
       diagnostics.recordError(error)
+      const isFull = await isDiskFull(services, error)
+      recoveries.push({ failure: isFull ? 'diskFull' : 'writeFailed' })
     }
   }
   return recoveries

@@ -1,35 +1,44 @@
 import { RECORDINGS_DIRECTORY } from '@/features/recording/recordingFiles'
-import {
-  recoverRecordings,
-  type Recovery,
-} from '@/features/recording/recoverRecordings'
-import type { CoreDependencies } from './runtime'
+import { recoverRecordings } from '@/features/recording/recoverRecordings'
+import type { CoreDependencies, Runtime } from './runtime'
 
-/** Removes nothing when the database read fails, and never a directory of segments. */
-async function removeUnreferencedFiles({
-  services: { fileSystem },
-  repository,
-}: CoreDependencies): Promise<void> {
+/**
+ * Removes the files of `directory` that no row references, and resolves with the referenced paths that it lacks.
+ * Removes nothing when the database read fails, and never a directory of segments.
+ */
+async function reconcileDirectory(
+  { services: { fileSystem }, repository, diagnostics }: CoreDependencies,
+  directory: string
+): Promise<string[]> {
   const referencedPaths = new Set(await repository.listReferencedPaths())
+  const entries = await fileSystem.listDirectory(directory)
+  const filePaths = new Set(
+    entries
+      .filter((entry) => !entry.isDirectory)
+      .map((entry) => `${directory}/${entry.name}`)
+  )
 
-  for (const directory of [RECORDINGS_DIRECTORY]) {
-    for (const { name, isDirectory } of await fileSystem.listDirectory(
-      directory
-    )) {
-      const path = `${directory}/${name}`
-      if (!isDirectory && !referencedPaths.has(path))
-        await fileSystem.remove(path)
-    }
+  for (const path of filePaths) {
+    if (!referencedPaths.has(path))
+      await fileSystem.remove(path).catch(diagnostics.recordError)
   }
+  return [...referencedPaths].filter(
+    (path) => path.startsWith(`${directory}/`) && !filePaths.has(path)
+  )
 }
 
 /** Completes what a terminated process left. It must finish before anything creates a file, and never rejects. */
 export async function repairStorage(
   core: CoreDependencies
-): Promise<Recovery[]> {
-  const recoveries = await recoverRecordings(core).catch(
-    core.diagnostics.recordError
-  )
-  await removeUnreferencedFiles(core).catch(core.diagnostics.recordError)
-  return recoveries ?? []
+): Promise<Pick<Runtime, 'recoveries' | 'missingAudioPaths'>> {
+  const { recordError } = core.diagnostics
+  const recoveries = await recoverRecordings(core).catch(recordError)
+  const missingPaths = await reconcileDirectory(
+    core,
+    RECORDINGS_DIRECTORY
+  ).catch(recordError)
+  return {
+    recoveries: recoveries ?? [],
+    missingAudioPaths: new Set(missingPaths ?? []),
+  }
 }

@@ -34,6 +34,8 @@ export type Runtime = CoreDependencies & {
   snapPanel: SnapPanelController
   /** The interrupted recordings that the user has not been told about. */
   recoveries: Recovery[]
+  /** The paths that a row referenced at launch and that `recordings/` did not hold. */
+  missingAudioPaths: ReadonlySet<string>
 }
 
 export async function createRuntime(
@@ -51,7 +53,7 @@ export async function createRuntime(
     connectivity.setState({ isOnline })
   )
   const core = { services, repository, diagnostics, prefs, connectivity }
-  const recoveries = await repairStorage(core)
+  const { recoveries, missingAudioPaths } = await repairStorage(core)
 
   const audioFocus = new AudioFocus(services.audioSession, diagnostics)
   const voiceRecorder = new VoiceRecorder(core, audioFocus)
@@ -61,6 +63,7 @@ export async function createRuntime(
     queryClient: createQueryClient(core),
     consent,
     recoveries,
+    missingAudioPaths,
     audioFocus,
     playback: new PlaybackController(core, audioFocus),
     voiceRecorder,

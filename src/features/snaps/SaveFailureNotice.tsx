@@ -10,7 +10,9 @@ export function SaveFailureNotice({
   editor,
 }: SaveFailureNoticeProps): ReactNode {
   const failure = useStore(editor.store, (state) => state.failure)
-  if (!failure) return null
+  const status = useStore(editor.recording.store, (state) => state.status)
+  // The notice of an unjoined recording names the cause, and its retry also writes the note.
+  if (!failure || status === 'unjoined') return null
   return (
     <Notice
       tone="danger"

@@ -90,8 +90,7 @@ export class SnapEditor {
   async save(): Promise<boolean> {
     const wasRecording = isRecordingActive(this.recording.store.getState())
     await this.recording.stop()
-    if (!(await this.writeNote())) return false
-    await this.recording.removeJoinedSegments()
+    if (!(await this.recording.commitNote(() => this.writeNote()))) return false
     return !(wasRecording && this.recording.hasFailed)
   }
 

@@ -123,7 +123,7 @@ describe('a recording that fails during Save', () => {
     )
 
     await pressButton('Save')
-    expect(screen.getByText(/isn’t saved yet/)).toBeVisible()
+    expect(screen.getByText(/not saved yet/)).toBeVisible()
 
     await pressButton('Save')
     expect(getButton('1:23, Voice note')).toBeVisible()

@@ -11,6 +11,7 @@ import { Notice } from '@/components/Notice'
 import { spacing } from '@/components/theme'
 import { RecorderControls } from '@/features/recording/RecorderControls'
 import { useMicrophoneStatus } from '@/features/recording/useMicrophoneStatus'
+import { isInputSilenced } from '@/features/recording/VoiceRecorder'
 import { useRuntime } from '@/features/runtime/RuntimeContext'
 import type { SnapEditor } from '@/features/snaps/SnapEditor'
 import { t } from '@/i18n'
@@ -33,6 +34,7 @@ export function VoiceNoteEditor({
   const voiceNote = useStore(editor.store, (state) => state.note.voiceNote)
   const { status, notice } = useStore(editor.recording.store)
   const isDenied = useMicrophoneStatus() === 'denied'
+  const isSilenced = useStore(voiceRecorder.store, isInputSilenced)
   const isBusy = status === 'starting' || status === 'stopping'
   const showsPlayer = voiceNote !== null && status !== 'recording' && !isBusy
 
@@ -103,6 +105,14 @@ export function VoiceNoteEditor({
             label: t('recording.openSettings'),
             onPress: openSystemSettings,
           }}
+        />
+      )}
+      {status === 'recording' && isSilenced && (
+        <Notice
+          tone="warning"
+          icon="mic-off"
+          title={t('recording.silenced.title')}
+          message={t('recording.silenced.message')}
         />
       )}
       {notice && (

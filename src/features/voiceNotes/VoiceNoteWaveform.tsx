@@ -7,6 +7,9 @@ import { BAR_PITCH, WaveformBars } from '@/components/WaveformBars'
 import { resampleLevels } from '@/features/recording/levels'
 import { clamp } from '@/utils/clamp'
 
+/** A recovered note has no levels. Its bars are uniform, because zeros would look like silence. */
+const UNIFORM_LEVELS = [0.35]
+
 type VoiceNoteWaveformProps = {
   levels: number[]
   playedFraction: number
@@ -19,7 +22,10 @@ export function VoiceNoteWaveform({
   onSeek,
 }: VoiceNoteWaveformProps): ReactNode {
   const { width, onLayout } = useLayoutSize()
-  const bars = resampleLevels(levels, Math.floor(width / BAR_PITCH))
+  const bars = resampleLevels(
+    levels.length > 0 ? levels : UNIFORM_LEVELS,
+    Math.floor(width / BAR_PITCH)
+  )
   const playedCount = Math.round(playedFraction * bars.length)
   const tapGesture = useTapGesture({
     runOnJS: true,
