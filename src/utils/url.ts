@@ -2,13 +2,17 @@ import { URL } from 'react-native-url-polyfill'
 
 const LOCAL_HOST_PATTERN = /^(localhost|\d{1,3}(\.\d{1,3}){3})(:\d+)?([/?#]|$)/i
 const DOMAIN_PATTERN =
-  /^([\p{L}\p{N}_-]+\.)+(\p{L}{2,}|xn--[a-z\d-]+)(:\d+)?([/?#]|$)/iu
+  /^([\p{L}\p{M}\p{N}_-]+\.)+([\p{L}\p{M}]{2,}|xn--[a-z\d-]+)(:\d+)?([/?#]|$)/iu
 const NON_URL_CHARACTERS_PATTERN =
   /[^\w\-.~:/?#@!$&'()*+,;=%]+|%(?![\da-f]{2})/gi
 
+export function hasHttpScheme(text: string): boolean {
+  return /^https?:\/\//i.test(text)
+}
+
 /** Returns null unless `text` is an absolute http(s) URL. */
 export function parseHttpUrl(text: string): URL | null {
-  if (!/^https?:\/\//i.test(text)) return null
+  if (!hasHttpScheme(text)) return null
   try {
     return new URL(text)
   } catch {
@@ -26,6 +30,8 @@ export function addDefaultScheme(address: string): string | null {
 /** Lowercases the host and strips the fragment. */
 export function normalizeSourceUrl(address: string): string {
   const url = new URL(address)
+  // The polyfill lowercases only ASCII and applies no Unicode normalization.
+  url.hostname = url.hostname.normalize().toLowerCase()
   url.hash = ''
   return url.href
 }

@@ -1,24 +1,22 @@
 import type { ProjectSource } from '@/types/models'
 import {
-  addDefaultScheme,
   decodeUrlText,
   getDisplayHost,
   getRequestUrl,
   normalizeSourceUrl,
   parseHttpUrl,
 } from '@/utils/url'
+import { findAddress, MEDIA_EXTENSION_PATTERN } from './findAddress'
 
 const MAX_LINK_LENGTH = 8192
 
+/** Format characters, and unpaired surrogates, which `encodeURIComponent` rejects. */
 const INVISIBLE_CHARACTERS_PATTERN = /[\p{Cf}\p{Cs}]/gu
-const MEDIA_EXTENSION_PATTERN = /\.mp[34]$/i
-/** A scheme other than http(s). A port, a label ("Listen: ") and a label joined to a URL do not match. */
-const OTHER_SCHEME_PATTERN = /^(?!https?:)[a-z][a-z\d+.-]*:(?!\d|\s|$|https?:)/i
-/** A link on its own whose file name contains spaces. */
-const SPACED_FILE_URL_PATTERN =
-  /^https?:\/\/(?:(?!\.mp[34]|:\/\/)[^\n?#])+\.mp[34]$/i
-const EMBEDDED_URL_PATTERN =
-  /https?:\/\/(?:(?!\]\()[^\s<>"“”«»「」。，、（）])+/i
+/** An http(s) URL inside one of these URLs is not the link. */
+const WRAPPER_SCHEME_PATTERN = /^(blob|data|javascript):\S/i
+/** A scheme other than http(s): at the start, or anywhere before "//". A port and a label ("Listen: ") do not match. */
+const OTHER_SCHEME_PATTERN =
+  /^(?!https?:)[a-z][a-z\d+.-]*:[^\d\s]|(?<!https?):\/\//i
 
 export type LinkInputFailure =
   'empty' | 'tooLong' | 'unsupportedScheme' | 'notLink'
@@ -30,35 +28,6 @@ export type MediaLink = {
   hasMediaExtension: boolean
   /** From a `#t=83` fragment. */
   startSec: number | undefined
-}
-
-/** Removes the punctuation of a surrounding sentence. A bracket that the address itself opens is kept. */
-function trimPunctuation(address: string): string {
-  const trimmedAddress = address.replace(/[.,;:!?'’*…]+$/, '')
-  const hasUnopenedBracket =
-    /[)\]]$/.test(trimmedAddress) &&
-    trimmedAddress.split(/[)\]]/).length > trimmedAddress.split(/[([]/).length
-  return hasUnopenedBracket
-    ? trimPunctuation(trimmedAddress.slice(0, -1))
-    : trimmedAddress
-}
-
-function findAddress(text: string): string | null {
-  if (SPACED_FILE_URL_PATTERN.test(text)) return text
-
-  const embeddedUrl = EMBEDDED_URL_PATTERN.exec(text)?.[0]
-  // The query of a link pasted on its own can end in punctuation.
-  if (embeddedUrl === text && text.includes('?')) return text
-  if (embeddedUrl) return trimPunctuation(embeddedUrl)
-
-  // In a sentence only a word with a path counts, so "node.js" is not a link.
-  const words = text.split(/[\s<>"“”]+/).filter(Boolean)
-  const candidates =
-    words.length === 1 ? words : words.filter((word) => word.includes('/'))
-  const addresses = candidates.map((word) =>
-    addDefaultScheme(trimPunctuation(word.replace(/^[(['‘]+|^\/\//, '')))
-  )
-  return addresses.find((address) => address !== null) ?? null
 }
 
 function getTitle(pathname: string, address: string): string {
@@ -74,13 +43,14 @@ export function parseMediaLink(
   const text = input.replace(INVISIBLE_CHARACTERS_PATTERN, '').trim()
   if (text === '') return { failure: 'empty' }
   if (text.length > MAX_LINK_LENGTH) return { failure: 'tooLong' }
-  if (OTHER_SCHEME_PATTERN.test(text) && !/\shttps?:/i.test(text)) {
-    return { failure: 'unsupportedScheme' }
-  }
+  if (WRAPPER_SCHEME_PATTERN.test(text)) return { failure: 'unsupportedScheme' }
 
   const address = findAddress(text)
   const url = address === null ? null : parseHttpUrl(address)
-  if (address === null || !url) return { failure: 'notLink' }
+  if (address === null || !url) {
+    const hasOtherScheme = OTHER_SCHEME_PATTERN.test(text)
+    return { failure: hasOtherScheme ? 'unsupportedScheme' : 'notLink' }
+  }
 
   const sourceUrl = getRequestUrl(address)
   const startTime = /^#t=(\d+)$/.exec(url.hash)?.[1]

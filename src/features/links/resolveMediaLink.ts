@@ -14,7 +14,7 @@ export type LinkResolution =
   | { link: MediaLink; failure?: undefined }
   | { link?: MediaLink; failure: LinkFailure }
 
-/** Returns undefined when the player should try the link. It also names the cause of an HTTP error. */
+/** Returns undefined when the player should try the link, as after an HTTP error, whose cause the player names. */
 function getContentFailure({
   status,
   contentType,
@@ -27,7 +27,7 @@ function getContentFailure({
 
 /** Accepts a link by its extension, by its existing project, or else by the content type that its server declares. */
 export async function resolveMediaLink(
-  { repository, services }: CoreDependencies,
+  { connectivity, repository, services }: CoreDependencies,
   input: string
 ): Promise<LinkResolution> {
   const parseResult = parseMediaLink(input)
@@ -36,15 +36,16 @@ export async function resolveMediaLink(
   const { link } = parseResult
   if (link.hasMediaExtension) return { link }
   if (await repository.projects.findBySource(link.source)) return { link }
+  // Player shows "No connection", and loads the link on reconnection.
+  if (!connectivity.getState().isOnline) return { link }
 
   try {
     const headers = await services.fetchHeaders(link.source.sourceUrl)
     return { link, failure: getContentFailure(headers) }
   } catch (error) {
     // The player reports any other network failure, and offers a retry.
-    return {
-      link,
-      failure: error instanceof TimeoutError ? 'timeout' : undefined,
-    }
+    const isServerTimeout =
+      error instanceof TimeoutError && connectivity.getState().isOnline
+    return { link, failure: isServerTimeout ? 'timeout' : undefined }
   }
 }
