@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
-import { useEffect, useRef, useState, type ReactNode } from 'react'
+import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react'
 import { Keyboard, StyleSheet, View } from 'react-native'
 import { useSafeAreaFrame } from 'react-native-safe-area-context'
 import { IconButton } from '@/components/IconButton'
@@ -29,16 +29,17 @@ export function LinkForm(): ReactNode {
   const submittedSourceKey = useRef<string>(null)
 
   // The link stays until its media has loaded, so that a mistyped one can be corrected.
+  const clearLoadedLink = useCallback(() => {
+    const { media, loadStatus } = runtime.playback.store.getState()
+    if (
+      loadStatus === 'ready' &&
+      media?.sourceKey === submittedSourceKey.current
+    )
+      setInput('')
+  }, [runtime])
   useEffect(
-    () =>
-      runtime.playback.store.subscribe(({ media, loadStatus }) => {
-        if (
-          loadStatus === 'ready' &&
-          media?.sourceKey === submittedSourceKey.current
-        )
-          setInput('')
-      }),
-    [runtime]
+    () => runtime.playback.store.subscribe(clearLoadedLink),
+    [runtime, clearLoadedLink]
   )
 
   function changeInput(text: string): void {
@@ -52,6 +53,7 @@ export function LinkForm(): ReactNode {
   async function submitLink(): Promise<void> {
     const requestId = ++latestRequestId.current
     setIsResolving(true)
+    setResolution(undefined)
     const result = await resolveMediaLink(runtime, input).catch(
       handleStorageError
     )
@@ -66,6 +68,8 @@ export function LinkForm(): ReactNode {
     Keyboard.dismiss()
     submittedSourceKey.current = result.link.source.sourceKey
     await openSource(result.link.source, { startSec: result.link.startSec })
+    // Media that is already playing causes no store update.
+    clearLoadedLink()
   }
 
   return (
