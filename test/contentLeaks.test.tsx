@@ -16,6 +16,8 @@ import {
   submitLink,
   throwRenderError,
 } from './renderApp'
+import { selectSpeed } from './usageEvents/playback'
+import { recoverRecording, removeVoiceNote } from './usageEvents/recording'
 
 /** Every text contains `marker` and `positionSec`, so a search for the two also finds an encoded or partial leak. */
 const contentArbitrary = fc
@@ -66,6 +68,22 @@ const STEPS: Record<string, Step> = {
     await pressButton('Back')
   },
 
+  async playAndRemoveVoiceNote(_device, { url }) {
+    await submitLink(url)
+    await pressButton('Open note')
+    await pressButton('Play')
+    await removeVoiceNote()
+    await pressButton('Back')
+    await pressButton('Back')
+  },
+
+  async changeSpeedAndInterrupt({ services: { audioSession } }, { url }) {
+    await submitLink(url)
+    await selectSpeed('2×')
+    await runAction(() => audioSession.emitInterruption({ phase: 'began' }))
+    await pressButton('Back')
+  },
+
   async failStorage(device, content) {
     await submitLink(content.url)
     device.storage.database.failStatements(/INSERT/, createError(content))
@@ -83,6 +101,13 @@ const STEPS: Record<string, Step> = {
     await submitLink(url)
     await runAction(() => device.videoView.getProps().onError('network'))
     await pressButton('Back')
+  },
+
+  async reconnectAndClosePlayer({ connection }) {
+    await runAction(() => connection.setIsOnline(false))
+    await runAction(() => connection.setIsOnline(true))
+    await pressButton('Pause')
+    await pressButton('Close player')
   },
 
   async failRender(device, content) {
@@ -123,6 +148,8 @@ it.each(fc.sample(contentArbitrary, { seed: 1, numRuns: 3 }))(
     const device = await renderApp(await createDeviceWithConsent())
 
     for (const runStep of Object.values(STEPS)) await runStep(device, content)
+    // Last, because it replaces the process that `device` controls.
+    await recoverRecording(device)
     const storedText = dumpDiagnosticsTables(device)
     endpoint.acknowledgeBatches()
     await relaunchApp(device, endpoint.url)
