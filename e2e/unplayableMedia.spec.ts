@@ -19,7 +19,9 @@ test('a link that responds with 404 shows the failure and creates no project', a
 }) => {
   await submitLink(page, '/samples/missing.mp3')
 
-  await expect(page.getByText("Can't play this media")).toBeVisible()
+  await expect(
+    page.getByRole('heading', { name: "Can't play this media" })
+  ).toBeVisible()
   await goBack(page)
   await expect(page.getByText('Keep the moments that matter')).toBeVisible()
 })
@@ -36,6 +38,8 @@ test('a project whose link responds with 404 keeps its timeline', async ({
 
   await openProject(page, 'episode')
 
-  await expect(page.getByText("Can't play this media")).toBeVisible()
+  await expect(
+    page.getByRole('heading', { name: "Can't play this media" })
+  ).toBeVisible()
   await expect(getButton(page, /, idea$/)).toBeVisible()
 })

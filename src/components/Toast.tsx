@@ -10,13 +10,18 @@ import { Icon } from './Icon'
 import { colors, radii, sizes, spacing } from './theme'
 import { ThemedText } from './ThemedText'
 
-const TOAST_DURATION_MS = 4000
+const MIN_DURATION_MS = 4000
+const READING_MS_PER_CHARACTER = 80
 
 export function showToast(
   message: string,
   type: 'info' | 'danger' = 'info'
 ): void {
-  showMessage({ message, type })
+  const duration = Math.max(
+    MIN_DURATION_MS,
+    message.length * READING_MS_PER_CHARACTER
+  )
+  showMessage({ message, type, duration })
   AccessibilityInfo.announceForAccessibility(message)
 }
 
@@ -24,7 +29,7 @@ export function ToastHost(): ReactNode {
   return (
     <FlashMessage
       animated={false}
-      duration={TOAST_DURATION_MS}
+
       MessageComponent={Toast}
     />
   )

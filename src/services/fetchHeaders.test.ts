@@ -3,7 +3,7 @@ import { TimeoutError } from '@/utils/withTimeout'
 import { fetchHeaders } from './fetchHeaders'
 
 const STREAM_URL = 'https://example.org/stream'
-const REQUEST_ID = 1
+const REQUEST_ID = 0
 
 // React Native's own XMLHttpRequest runs here, over a mock of the native module.
 globalThis.XMLHttpRequest = jest.requireActual(

@@ -22,6 +22,8 @@ const POINTS_PER_SEC = BARS_PER_SEC * BAR_PITCH
 const TILE_SEC = 20
 const MARKER_WIDTH = 96
 const MARKER_LABEL_HEIGHT = 26
+/** Labels of closer snaps would overlap. */
+const MIN_LABEL_GAP_SEC = 6
 
 type PlayerWaveformProps = { media: ProjectInput; entries: TimelineEntry[] }
 
@@ -98,8 +100,15 @@ export function PlayerWaveform({
         <View style={styles.playhead} />
         {!isMotionReduced && (
           <Animated.View style={[StyleSheet.absoluteFill, scrollStyle]}>
-            {[...markerTimesSec].map((timeSec) => (
-              <SnapMarker key={timeSec} timeSec={timeSec} />
+            {[...markerTimesSec].map((timeSec, index, timesSec) => (
+              <SnapMarker
+                key={timeSec}
+                timeSec={timeSec}
+                hasLabel={
+                  (timesSec[index + 1] ?? Infinity) - timeSec >=
+                  MIN_LABEL_GAP_SEC
+                }
+              />
             ))}
           </Animated.View>
         )}
@@ -114,9 +123,9 @@ export function PlayerWaveform({
   )
 }
 
-type SnapMarkerProps = { timeSec: number }
+type SnapMarkerProps = { timeSec: number; hasLabel: boolean }
 
-function SnapMarker({ timeSec }: SnapMarkerProps): ReactNode {
+function SnapMarker({ timeSec, hasLabel }: SnapMarkerProps): ReactNode {
   return (
     <View
       style={[
@@ -124,7 +133,7 @@ function SnapMarker({ timeSec }: SnapMarkerProps): ReactNode {
         { left: timeSec * POINTS_PER_SEC - MARKER_WIDTH / 2 },
       ]}
     >
-      <View style={styles.markerLabel}>
+      <View style={[styles.markerLabel, !hasLabel && styles.hiddenLabel]}>
         <ThemedText
           variant="label"
           color="onAccent"
@@ -166,7 +175,7 @@ const styles = StyleSheet.create({
     paddingVertical: 1,
     borderRadius: radii.chip,
     backgroundColor: colors.accent,
-    boxShadow: `-1px 0 3px ${colors.backdrop}`,
   },
+  hiddenLabel: { opacity: 0 },
   markerLine: { flex: 1, width: 2, backgroundColor: colors.accent },
 })
