@@ -1,6 +1,7 @@
 import type { VoiceNoteViewHandle, VoiceNoteViewProps } from '@/services/audio'
 import { openRepository } from '@/services/database/repository'
 import type { ResponseHeaders } from '@/services/fetchHeaders'
+import type { PickedFile } from '@/services/filePicker'
 import type { Services } from '@/services/services'
 import type { VideoViewHandle, VideoViewProps } from '@/services/video'
 import {
@@ -66,6 +67,7 @@ export async function createTestDevice(
     VideoView: videoView.Component,
     VoiceNoteView: voiceNoteView.Component,
     shareText: jest.fn<Promise<void>, [string]>(async () => {}),
+    pickMediaFile: jest.fn<Promise<PickedFile | null>, []>(async () => null),
     triggerHaptic: jest.fn(),
     hideSplash: jest.fn(async () => {}),
   } satisfies Services

@@ -4,6 +4,7 @@ import { audioSession } from './audioSession'
 import { diagnosticsServices } from './diagnostics'
 import { createFileSystem } from './fileSystem'
 import { microphonePermission } from './microphonePermission'
+import { pickMediaFile } from './pickMediaFile'
 import { createRecorder } from './recorder'
 import { shareText } from './shareText'
 import type { PreviewStorage } from './storage'
@@ -29,6 +30,7 @@ export function createPreviewServices(storage: PreviewStorage): Services {
     VideoView,
     VoiceNoteView,
     shareText,
+    pickMediaFile: () => pickMediaFile(storage.fileStore),
     triggerHaptic: () => {},
     hideSplash: async () => {},
   }

@@ -7,6 +7,7 @@ import type {
 } from './audio'
 import type { DiagnosticsServices } from './diagnostics'
 import type { ResponseHeaders } from './fetchHeaders'
+import type { PickedFile } from './filePicker'
 import type { FileSystem, KeyValueStorage, SqlDatabase } from './storage'
 import type { VideoViewProps } from './video'
 
@@ -25,6 +26,8 @@ export type Services = DiagnosticsServices & {
   VoiceNoteView: ComponentType<VoiceNoteViewProps>
   /** Opens the system share sheet. Dismissing it is not an error. */
   shareText: (text: string) => Promise<void>
+  /** Opens the system picker for an MP3 or MP4 file. Resolves with null when the user cancels. */
+  pickMediaFile: () => Promise<PickedFile | null>
   triggerHaptic: () => void
   hideSplash: () => Promise<void>
 }

@@ -36,8 +36,8 @@ export type VideoViewEvents = {
 export type VideoViewProps = VideoViewEvents & {
   ref?: Ref<VideoViewHandle>
   uri: string
-  /** Shown on the lock screen. Read once, on mount. */
-  title: string
+  /** Shown on the lock screen, and read once, on mount. With null the player has no lock-screen controls. */
+  title: string | null
   isPlaying: boolean
   rate: number
   volume: number

@@ -5,12 +5,23 @@ export const MEDIA_KINDS = ['audio', 'video', 'unknown'] as const
 export type MediaKind = (typeof MEDIA_KINDS)[number]
 
 export const MAX_TEXT_LENGTH = 5000
+export const MAX_TITLE_LENGTH = 300
 
 /** Identifies a project, also before it is stored. */
 export type SourceId = {
   sourceType: SourceType
   /** The normalized URL, or the imported file's path relative to the document directory. */
   sourceKey: string
+}
+
+export function isSameSource(
+  first: SourceId | null,
+  second: SourceId
+): boolean {
+  return (
+    first?.sourceType === second.sourceType &&
+    first.sourceKey === second.sourceKey
+  )
 }
 
 export type ProjectSource = SourceId & {
@@ -66,4 +77,18 @@ export type TimelineEntry = Pick<Snap, 'id' | 'timeSec' | 'pageUrl'> & {
   /** The start of the text, long enough for a preview. */
   textPrefix: string
   audioPath: string | null
+}
+
+export type NoteMatch = Pick<Snap, 'id' | 'timeSec' | 'text'> & {
+  projectTitle: string
+}
+
+export type ImportedFile = {
+  id: string
+  originalName: string
+  /** Relative to the document directory. */
+  localPath: string
+  mimeType: string
+  sizeBytes: number
+  importedAt: string
 }

@@ -7,15 +7,22 @@ import type {
 import { createId } from '@/utils/createId'
 import { normalizeSearchText } from '@/utils/normalizeSearchText'
 import type { Connection, Execute } from './connection'
+import { matchAllTerms } from './matchAllTerms'
 
 export interface ProjectRepository {
   findById(id: string): Promise<Project | null>
   findBySource(source: SourceId): Promise<Project | null>
-  /** Lists the most recently used projects first. */
-  listRecent(limit: number): Promise<ProjectSummary[]>
+  /** Lists the most recently used projects first, or all of them without `limit`. */
+  listRecent(limit?: number): Promise<ProjectSummary[]>
+  /** Lists the most recent projects whose normalized title contains every term. */
+  search(terms: string[], limit: number): Promise<ProjectSummary[]>
   /** Creates the project of `input`'s source, or updates it and marks it as used. */
   upsert(input: ProjectInput): Promise<Project>
   saveLastPosition(source: SourceId, positionSec: number): Promise<void>
+  /** `upsert` never overwrites this title. */
+  rename(id: string, title: string): Promise<void>
+  /** Deletes the project, its snaps and its imported file's row. Resolves with the paths that no row references any more. */
+  deleteById(id: string): Promise<string[]>
 }
 
 const PROJECT_COLUMNS = `id, sourceType, sourceKey, sourceUrl, title, mediaKind,
@@ -24,6 +31,8 @@ const PROJECT_COLUMNS = `id, sourceType, sourceKey, sourceUrl, title, mediaKind,
 const SELECT_SUMMARIES = `SELECT ${PROJECT_COLUMNS},
   (SELECT count(*) FROM snaps WHERE projectId = projects.id) AS snapCount
   FROM projects`
+
+const RECENT_FIRST = 'ORDER BY updatedAt DESC, rowid DESC'
 
 export async function upsertProject(
   execute: Execute,
@@ -75,10 +84,16 @@ export function createProjectRepository(
         [sourceKey, sourceType]
       ),
 
-    listRecent: (limit) =>
+    // A negative LIMIT sets no bound.
+    listRecent: (limit = -1) =>
+      connection.readRows(`${SELECT_SUMMARIES} ${RECENT_FIRST} LIMIT ?`, [
+        limit,
+      ]),
+
+    search: (terms, limit) =>
       connection.readRows(
-        `${SELECT_SUMMARIES} ORDER BY updatedAt DESC, rowid DESC LIMIT ?`,
-        [limit]
+        `${SELECT_SUMMARIES} WHERE ${matchAllTerms('searchTitle', terms)} ${RECENT_FIRST} LIMIT ?`,
+        [...terms, limit]
       ),
 
     upsert: (input) =>
@@ -92,5 +107,27 @@ export function createProjectRepository(
         'UPDATE projects SET lastPositionSec = ? WHERE sourceKey = ? AND sourceType = ?',
         [positionSec, sourceKey, sourceType]
       ),
+
+    rename: (id, title) =>
+      connection.runStatement(
+        ['projects'],
+        'UPDATE projects SET title = ?, searchTitle = ?, hasCustomTitle = 1 WHERE id = ?',
+        [title, normalizeSearchText(title), id]
+      ),
+
+    deleteById: (id) =>
+      connection.runTransaction(['projects', 'snaps'], async (execute) => {
+        const voiceNotes = await execute<{ path: string }>(
+          'SELECT audioPath AS path FROM snaps WHERE projectId = ? AND audioPath IS NOT NULL',
+          [id]
+        )
+        await execute('DELETE FROM projects WHERE id = ?', [id])
+        const importedFiles = await execute<{ path: string }>(
+          `DELETE FROM importedFiles
+           WHERE NOT EXISTS (SELECT * FROM projects WHERE sourceKey = localPath)
+           RETURNING localPath AS path`
+        )
+        return [...voiceNotes, ...importedFiles].map(({ path }) => path)
+      }),
   }
 }

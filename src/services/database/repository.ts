@@ -1,5 +1,9 @@
 import type { SqlDatabase } from '../storage'
 import { Connection, type ChangeListener } from './connection'
+import {
+  createImportedFileRepository,
+  type ImportedFileRepository,
+} from './importedFiles'
 import { migrateDatabase } from './migrations'
 import { createProjectRepository, type ProjectRepository } from './projects'
 import { createSnapRepository, type SnapRepository } from './snaps'
@@ -7,6 +11,7 @@ import { createSnapRepository, type SnapRepository } from './snaps'
 export interface Repository {
   projects: ProjectRepository
   snaps: SnapRepository
+  importedFiles: ImportedFileRepository
   /** Lists the path of every voice note and imported file. */
   listReferencedPaths(): Promise<string[]>
   /** `listener` is called after each committed write. */
@@ -30,6 +35,7 @@ export async function openRepository(
   return {
     projects: createProjectRepository(connection),
     snaps: createSnapRepository(connection),
+    importedFiles: createImportedFileRepository(connection),
     async listReferencedPaths() {
       const rows = await connection.readRows<{ path: string }>(
         `SELECT audioPath AS path FROM snaps WHERE audioPath IS NOT NULL

@@ -1,5 +1,6 @@
 import type {
   Note,
+  NoteMatch,
   ProjectInput,
   Snap,
   SnapInput,
@@ -8,12 +9,17 @@ import type {
 import { normalizeSearchText } from '@/utils/normalizeSearchText'
 import type { SqlValue } from '../storage'
 import type { Connection, Execute } from './connection'
+import { matchAllTerms } from './matchAllTerms'
 import { upsertProject } from './projects'
 
 export interface SnapRepository {
   findById(id: string): Promise<Snap | null>
   /** Orders by `timeSec`, then by `createdAt`. */
   listTimeline(projectId: string): Promise<TimelineEntry[]>
+  /** Lists whole snaps in the order of the timeline. */
+  listByProject(projectId: string): Promise<Snap[]>
+  /** Lists the newest snaps whose normalized text contains every term. */
+  search(terms: string[], limit: number): Promise<NoteMatch[]>
   /** Inserts `snap` and, in the same transaction, creates or updates its project. */
   insert(project: ProjectInput, snap: SnapInput): Promise<void>
   /** Rejects when the snap does not exist. */
@@ -79,6 +85,21 @@ export function createSnapRepository(connection: Connection): SnapRepository {
            substr(ltrim(text, char(9, 10, 13, 32)), 1, 160) AS textPrefix
          FROM snaps WHERE projectId = ? ${TIMELINE_ORDER}`,
         [projectId]
+      ),
+
+    async listByProject(projectId) {
+      const rows = await connection.readRows<SnapRow>(
+        `${SELECT_SNAPS} WHERE projectId = ? ${TIMELINE_ORDER}`,
+        [projectId]
+      )
+      return rows.map(parseSnapRow)
+    },
+
+    search: (terms, limit) =>
+      connection.readRows(
+        `SELECT id, timeSec, text, (SELECT title FROM projects WHERE id = projectId) AS projectTitle
+         FROM snaps WHERE ${matchAllTerms('searchText', terms)} ORDER BY rowid DESC LIMIT ?`,
+        [...terms, limit]
       ),
 
     insert: (projectInput, snap) =>

@@ -18,11 +18,11 @@ import type { VideoViewProps } from '../video'
 import { getMediaFailure } from './mediaFailure'
 import { createRemoteChangeDetector } from './remoteChangeDetector'
 
-function createSource(uri: string, title: string): ReactVideoSource {
+function createSource(uri: string, title: string | null): ReactVideoSource {
   return {
     // The library recognizes only lowercase schemes.
     uri: uri.replace(/^[a-z]+:/i, (scheme) => scheme.toLowerCase()),
-    metadata: { title },
+    metadata: { title: title ?? undefined },
   }
 }
 
@@ -151,7 +151,7 @@ export function VideoView({
       preventsDisplaySleepDuringVideoPlayback={keepsScreenAwake}
       playInBackground
       playWhenInactive
-      showNotificationControls
+      showNotificationControls={title !== null}
       // The AudioSession service owns the iOS session and Android's audio focus.
       disableAudioSessionManagement
       disableFocus

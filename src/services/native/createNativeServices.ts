@@ -12,6 +12,7 @@ import { diagnosticsStorage } from './diagnosticsStorage'
 import { fileSystem } from './fileSystem'
 import { getAppInfo } from './getAppInfo'
 import { microphonePermission } from './microphonePermission'
+import { pickMediaFile } from './pickMediaFile'
 import { createRecorder } from './recorder'
 import { openSqlDatabase } from './sqlDatabase'
 import { VideoView } from './VideoView'
@@ -36,6 +37,7 @@ export function createNativeServices(): Services {
     async shareText(message) {
       await Share.share({ message })
     },
+    pickMediaFile,
     triggerHaptic: () => HapticFeedback.trigger('impactMedium'),
     hideSplash: () => BootSplash.hide({ fade: true }),
   }

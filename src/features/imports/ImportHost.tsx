@@ -1,0 +1,107 @@
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { useStore } from 'zustand'
+import { BottomSheet } from '@/components/BottomSheet'
+import { Button } from '@/components/Button'
+import { Notice } from '@/components/Notice'
+import { ProgressBar } from '@/components/ProgressBar'
+import { SheetBackground } from '@/components/SheetBackground'
+import { SheetBody } from '@/components/SheetBody'
+import { spacing } from '@/components/theme'
+import { ThemedText } from '@/components/ThemedText'
+import { ProjectArtwork } from '@/features/projects/ProjectArtwork'
+import { useRuntime } from '@/features/runtime/RuntimeContext'
+import { t } from '@/i18n'
+import type { ProjectInput } from '@/types/models'
+import { formatSize } from '@/utils/formatSize'
+import { MediaProbe } from './MediaProbe'
+
+type ImportHostProps = { children: ReactNode }
+
+/** Shows the progress or the failure of an import above `children`. */
+export function ImportHost({ children }: ImportHostProps): ReactNode {
+  const { imports } = useRuntime()
+  const { job, copiedBytes, onProbeResult, failure, isSheetOpen } = useStore(
+    imports.store
+  )
+
+  const progress = job && <ImportProgress {...job} copiedBytes={copiedBytes} />
+  const refusal = failure && (
+    <SheetBody>
+      <Notice
+        tone="danger"
+        icon="file-x"
+        title={t('imports.failed')}
+        message={t(`imports.failures.${failure}`)}
+      />
+      <Button
+        variant="secondary"
+        label={t('common.close')}
+        onPress={() => imports.dismissSheet()}
+      />
+    </SheetBody>
+  )
+
+  return (
+    <>
+      <SheetBackground isCovered={isSheetOpen}>{children}</SheetBackground>
+      <BottomSheet onRequestClose={() => imports.dismissSheet()}>
+        {isSheetOpen && (progress ?? refusal)}
+      </BottomSheet>
+      {job && onProbeResult && (
+        <MediaProbe path={job.project.sourceKey} onResult={onProbeResult} />
+      )}
+    </>
+  )
+}
+
+type ImportProgressProps = {
+  project: ProjectInput
+  sizeBytes: number | null
+  copiedBytes: number
+}
+
+function ImportProgress({
+  project,
+  sizeBytes,
+  copiedBytes,
+}: ImportProgressProps): ReactNode {
+  const copied = formatSize(copiedBytes)
+  return (
+    <SheetBody title={t('imports.title')}>
+      <View style={styles.file}>
+        <ProjectArtwork project={project} size={52} />
+        <View style={styles.fileText}>
+          <ThemedText variant="bodyStrong" numberOfLines={2}>
+            {project.title}
+          </ThemedText>
+          <ThemedText variant="caption" color="foregroundSubtle" isTabular>
+            {sizeBytes
+              ? t('imports.progress', { copied, total: formatSize(sizeBytes) })
+              : t('imports.copied', { copied })}
+          </ThemedText>
+        </View>
+      </View>
+      {sizeBytes !== null && (
+        <ProgressBar
+          fraction={copiedBytes / sizeBytes}
+          style={styles.progressBar}
+        />
+      )}
+      <ThemedText
+        variant="caption"
+        color="foregroundSubtle"
+        style={styles.footnote}
+      >
+        {t('imports.footnote')}
+      </ThemedText>
+    </SheetBody>
+  )
+}
+
+const styles = StyleSheet.create({
+  file: { flexDirection: 'row', alignItems: 'center', gap: 14 },
+  fileText: { flex: 1 },
+  progressBar: { height: 6 },
+  footnote: { marginBottom: spacing.lg },
+})

@@ -1,0 +1,31 @@
+import type { ImportedFile, Project, ProjectInput } from '@/types/models'
+import type { Connection } from './connection'
+import { upsertProject } from './projects'
+
+export interface ImportedFileRepository {
+  /** Inserts `file` and its project in one transaction. */
+  insert(file: ImportedFile, project: ProjectInput): Promise<Project>
+}
+
+export function createImportedFileRepository(
+  connection: Connection
+): ImportedFileRepository {
+  return {
+    insert: (file, project) =>
+      connection.runTransaction(['projects'], async (execute) => {
+        await execute(
+          `INSERT INTO importedFiles (id, originalName, localPath, mimeType, sizeBytes, importedAt)
+           VALUES (?, ?, ?, ?, ?, ?)`,
+          [
+            file.id,
+            file.originalName,
+            file.localPath,
+            file.mimeType,
+            file.sizeBytes,
+            file.importedAt,
+          ]
+        )
+        return upsertProject(execute, project)
+      }),
+  }
+}
