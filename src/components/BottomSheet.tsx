@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react'
+import { useEffect, useLayoutEffect, useState, type ReactNode } from 'react'
 import {
   Keyboard,
   KeyboardAvoidingView,
@@ -73,7 +73,7 @@ function AnimatedSheet({
   const sheetHeight = useSharedValue(frame.height)
 
   useEffect(() => {
-    Keyboard.dismiss()
+    if (!isOpen) Keyboard.dismiss()
     openFraction.set(withTiming(isOpen ? 1 : 0, SLIDE_TIMING))
   }, [isOpen, openFraction])
 
@@ -138,12 +138,19 @@ function AnimatedSheet({
           onLayout={(event) => sheetHeight.set(event.nativeEvent.layout.height)}
           style={[styles.sheet, safeAreaStyle, slideStyle]}
         >
+          <KeyboardDismissal />
           <View style={styles.handle} />
           {children}
         </Animated.View>
       </GestureDetector>
     </KeyboardAvoidingView>
   )
+}
+
+/** Hides the keyboard of the covered screen. It precedes the content, so its effect runs before a field's `autoFocus`. */
+function KeyboardDismissal(): null {
+  useLayoutEffect(() => Keyboard.dismiss(), [])
+  return null
 }
 
 const styles = StyleSheet.create({

@@ -6,8 +6,10 @@ import { playerTransitionListeners } from '@/features/playback/videoFrame'
 import { useRuntime } from '@/features/runtime/RuntimeContext'
 import { CollectedDataScreen } from '@/screens/CollectedDataScreen'
 import { HomeScreen } from '@/screens/HomeScreen'
+import { LibraryScreen } from '@/screens/LibraryScreen'
 import { NoteDetailScreen } from '@/screens/NoteDetailScreen'
 import { PlayerScreen } from '@/screens/PlayerScreen'
+import { ProjectScreen } from '@/screens/ProjectScreen'
 import { SettingsScreen } from '@/screens/SettingsScreen'
 import type { RouteParams } from './routes'
 
@@ -38,6 +40,8 @@ export function AppNavigator(): ReactNode {
           options={{ fullScreenGestureEnabled: false }}
         />
         <Stack.Screen name="NoteDetail" component={NoteDetailScreen} />
+        <Stack.Screen name="Library" component={LibraryScreen} />
+        <Stack.Screen name="Project" component={ProjectScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="CollectedData" component={CollectedDataScreen} />
       </Stack.Navigator>

@@ -2,6 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query'
 import { useEffect, type ReactNode } from 'react'
 import { SheetHost } from '@/components/SheetHost'
 import { showToast } from '@/components/Toast'
+import { ImportHost } from '@/features/imports/ImportHost'
 import { PlaybackHost } from '@/features/playback/PlaybackHost'
 import { describeRecoveries } from '@/features/recording/describeRecoveries'
 import type { Runtime } from '@/features/runtime/runtime'
@@ -34,10 +35,12 @@ export function AppShell({ runtime }: AppShellProps): ReactNode {
     <RuntimeProvider value={runtime}>
       <QueryClientProvider client={queryClient}>
         <RecordingPanel>
-          <SheetHost>
-            <AppNavigator />
-            <PlaybackHost />
-          </SheetHost>
+          <ImportHost>
+            <SheetHost>
+              <AppNavigator />
+              <PlaybackHost />
+            </SheetHost>
+          </ImportHost>
         </RecordingPanel>
       </QueryClientProvider>
     </RuntimeProvider>

@@ -2,12 +2,15 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack'
+import type { SourceId } from '@/types/models'
 
 export type RouteParams = {
   Home: undefined
   /** Shows the media that `PlaybackController` has open. */
   Player: undefined
   NoteDetail: { snapId: string }
+  Library: undefined
+  Project: SourceId
   Settings: undefined
   CollectedData: undefined
 }

@@ -11,6 +11,7 @@ import type { ScreenProps } from '@/navigation/routes'
 import { ConsentCard } from './home/components/ConsentCard'
 import { LinkForm } from './home/components/LinkForm'
 import { RecentProjects } from './home/components/RecentProjects'
+import { SourceTiles } from './home/components/SourceTiles'
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
   return (
@@ -31,6 +32,12 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
             {t('appName')}
           </ThemedText>
           <IconButton
+            icon="library-big"
+            background="surface"
+            label={t('library.title')}
+            onPress={() => navigation.navigate('Library')}
+          />
+          <IconButton
             icon="settings"
             background="surface"
             label={t('settings.title')}
@@ -38,6 +45,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
           />
         </View>
         <LinkForm />
+        <SourceTiles />
         <ConsentCard />
         <RecentProjects />
       </ScrollView>

@@ -2,9 +2,11 @@ import { useEffect, type ReactNode } from 'react'
 import { Screen } from '@/components/Screen'
 import { ScreenHeader } from '@/components/ScreenHeader'
 import { usePlaybackFailure, usePlaybackState } from '@/features/playback/hooks'
+import { ProjectMenuButton } from '@/features/projects/ProjectMenuButton'
 import { useProjectBySource } from '@/features/projects/queries'
 import { useRuntime } from '@/features/runtime/RuntimeContext'
 import type { ScreenProps } from '@/navigation/routes'
+import { useGoBackWhen } from '@/navigation/useGoBackWhen'
 import type { ProjectInput } from '@/types/models'
 import { MediaFailureState } from './player/components/MediaFailureState'
 import { PlayerLayout } from './player/components/PlayerLayout'
@@ -12,6 +14,8 @@ import { PlayerLayout } from './player/components/PlayerLayout'
 export function PlayerScreen({ navigation }: ScreenProps<'Player'>): ReactNode {
   const media = usePlaybackState((state) => state.media)
   const { playback } = useRuntime()
+
+  useGoBackWhen(media === null)
 
   // Leaving a link that has never played cancels it, so it cannot start later by itself.
   useEffect(
@@ -40,5 +44,10 @@ function Player({ media }: PlayerProps): ReactNode {
       </Screen>
     )
   }
-  return <PlayerLayout media={media} />
+  return (
+    <PlayerLayout
+      media={media}
+      actions={project && <ProjectMenuButton project={project} />}
+    />
+  )
 }

@@ -27,6 +27,12 @@ const ICONS: Record<QueuedEvent['name'], IconName> = {
   voice_note_played: 'audio-lines',
   voice_note_removed: 'mic-off',
   microphone_permission_answered: 'shield',
+  snap_deleted: 'trash-2',
+  import_ended: 'file-up',
+  project_renamed: 'pencil',
+  project_deleted: 'trash-2',
+  library_searched: 'search',
+  notes_shared: 'share',
   error: 'triangle-alert',
 }
 

@@ -1,3 +1,4 @@
+import { IMPORT_FAILURES } from '@/features/imports/importRules'
 import { MEDIA_FAILURES } from '@/services/video'
 import { MEDIA_KINDS, SOURCE_TYPES } from '@/types/models'
 
@@ -24,7 +25,15 @@ export const EVENT_REGISTRY = {
   screen_viewed: {
     screen: {
       kind: 'enum',
-      values: ['Home', 'Player', 'NoteDetail', 'Settings', 'CollectedData'],
+      values: [
+        'Home',
+        'Player',
+        'NoteDetail',
+        'Library',
+        'Project',
+        'Settings',
+        'CollectedData',
+      ],
     },
   },
   media_opened: {
@@ -67,6 +76,7 @@ export const EVENT_REGISTRY = {
     hasText: BOOLEAN,
   },
   snap_discarded: { sourceType: SOURCE_TYPE },
+  snap_deleted: { sourceType: SOURCE_TYPE },
   snap_jumped_to: {
     sourceType: SOURCE_TYPE,
     trigger: { kind: 'enum', values: ['timeline', 'note'] },
@@ -96,6 +106,18 @@ export const EVENT_REGISTRY = {
   voice_note_played: {},
   voice_note_removed: {},
   microphone_permission_answered: { isGranted: BOOLEAN },
+  import_ended: {
+    outcome: { kind: 'enum', values: ['saved', ...IMPORT_FAILURES] },
+    sizeMb: {
+      kind: 'bucket',
+      unit: 'megabytes',
+      lowerBounds: [0, 10, 100, 500, 1000],
+    },
+  },
+  project_renamed: { sourceType: SOURCE_TYPE },
+  project_deleted: { sourceType: SOURCE_TYPE },
+  library_searched: {},
+  notes_shared: { sourceType: SOURCE_TYPE, isWholeProject: BOOLEAN },
 } as const satisfies Record<string, Record<string, PropertySpec>>
 
 type Registry = typeof EVENT_REGISTRY

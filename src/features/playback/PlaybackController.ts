@@ -14,7 +14,7 @@ import type {
   MediaFailure,
   VideoViewEvents,
 } from '@/services/video'
-import type { ProjectSource } from '@/types/models'
+import { isSameSource, type ProjectSource } from '@/types/models'
 import { clampSeekTarget } from './clampSeekTarget'
 import { getResumePositionSec } from './getResumePositionSec'
 import {
@@ -66,7 +66,7 @@ export class PlaybackController {
 
   /** Plays `source` from `startSec`, or else from where its project was left. */
   async open(source: ProjectSource, startSec?: number): Promise<void> {
-    if (this.state.media?.sourceKey === source.sourceKey) {
+    if (isSameSource(this.state.media, source)) {
       this.saveProject()
       if (startSec !== undefined) this.seek(startSec)
       void this.play()
@@ -139,6 +139,12 @@ export class PlaybackController {
 
   setSkipStep(skipStepSec: SkipStepSec): void {
     this.store.setState({ skipStepSec })
+  }
+
+  updateTitle({ title, ...source }: ProjectSource): void {
+    const { media } = this.state
+    if (media && isSameSource(media, source))
+      this.store.setState({ media: { ...media, title } })
   }
 
   readonly captureMoment = async (): Promise<CapturedMoment> => {

@@ -12,6 +12,15 @@ export function useRecentProjects(): UseQueryResult<ProjectSummary[]> {
   })
 }
 
+/** It does not follow positions, because playback would then read the whole library every few seconds. */
+export function useAllProjects(): UseQueryResult<ProjectSummary[]> {
+  return useRepositoryQuery({
+    queryKey: ['projects'],
+    topics: ['projects'],
+    readData: ({ projects }) => projects.listRecent(),
+  })
+}
+
 export function useProjectBySource({
   sourceType,
   sourceKey,

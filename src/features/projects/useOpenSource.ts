@@ -23,7 +23,7 @@ export function useOpenSource(): (
     try {
       await playback.open(source, startSec)
       if (closesScreen) navigation.popTo('Player')
-      else navigation.navigate('Player')
+      else navigation.navigate('Player', undefined, { pop: true })
     } catch (error) {
       handleStorageError(error)
     }

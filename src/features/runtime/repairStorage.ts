@@ -1,3 +1,4 @@
+import { IMPORTS_DIRECTORY } from '@/features/imports/importRules'
 import { RECORDINGS_DIRECTORY } from '@/features/recording/recordingFiles'
 import { recoverRecordings } from '@/features/recording/recoverRecordings'
 import type { CoreDependencies, Runtime } from './runtime'
@@ -37,6 +38,7 @@ export async function repairStorage(
     core,
     RECORDINGS_DIRECTORY
   ).catch(recordError)
+  await reconcileDirectory(core, IMPORTS_DIRECTORY).catch(recordError)
   return {
     recoveries: recoveries ?? [],
     missingAudioPaths: new Set(missingPaths ?? []),

@@ -4,6 +4,7 @@ import { AudioFocus } from '@/features/audioFocus/AudioFocus'
 import { ConsentController } from '@/features/diagnostics/ConsentController'
 import type { Diagnostics } from '@/features/diagnostics/diagnostics'
 import type { DiagnosticsController } from '@/features/diagnostics/DiagnosticsController'
+import { ImportController } from '@/features/imports/ImportController'
 import { PlaybackController } from '@/features/playback/PlaybackController'
 import { loadPrefs, type PrefsController } from '@/features/prefs/prefs'
 import type { Recovery } from '@/features/recording/recoverRecordings'
@@ -32,6 +33,7 @@ export type Runtime = CoreDependencies & {
   playback: PlaybackController
   voiceRecorder: VoiceRecorder
   snapPanel: SnapPanelController
+  imports: ImportController
   /** The interrupted recordings that the user has not been told about. */
   recoveries: Recovery[]
   /** The paths that a row referenced at launch and that `recordings/` did not hold. */
@@ -67,6 +69,7 @@ export async function createRuntime(
     audioFocus,
     playback: new PlaybackController(core, audioFocus),
     voiceRecorder,
+    imports: new ImportController(core),
     snapPanel: new SnapPanelController(core, voiceRecorder),
   }
 }

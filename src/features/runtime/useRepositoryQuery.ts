@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native'
 import {
+  keepPreviousData,
   useQuery,
   type QueryKey,
   type UseQueryResult,
@@ -12,6 +13,8 @@ type RepositoryQuery<Data> = {
   queryKey: QueryKey
   /** The kinds of write that change the result. */
   topics: ChangeTopic[]
+  /** Shows the data of the previous `queryKey` while the next loads. */
+  keepsPreviousData?: boolean
   readData: (repository: Repository) => Promise<Data>
 }
 
@@ -19,12 +22,14 @@ type RepositoryQuery<Data> = {
 export function useRepositoryQuery<Data>({
   queryKey,
   topics,
+  keepsPreviousData,
   readData,
 }: RepositoryQuery<Data>): UseQueryResult<Data> {
   const { repository } = useRuntime()
   return useQuery({
     queryKey,
     queryFn: () => readData(repository),
+    placeholderData: keepsPreviousData ? keepPreviousData : undefined,
     meta: { topics },
     enabled: useIsFocused(),
   })

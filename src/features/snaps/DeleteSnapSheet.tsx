@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react'
 import { ConfirmationSheet } from '@/components/ConfirmationSheet'
 import { ProjectArtwork } from '@/features/projects/ProjectArtwork'
+import { useRuntime } from '@/features/runtime/RuntimeContext'
 import { t } from '@/i18n'
 import type { Project } from '@/types/models'
 import { formatTime } from '@/utils/formatTime'
@@ -16,13 +17,17 @@ export function DeleteSnapSheet({
   timeSec,
   onConfirm,
 }: DeleteSnapSheetProps): ReactNode {
+  const { diagnostics } = useRuntime()
   return (
     <ConfirmationSheet
       illustration={<ProjectArtwork project={project} size={60} />}
       title={t('note.delete.title', { time: formatTime(timeSec) })}
       message={t('note.delete.message')}
       confirmLabel={t('common.delete')}
-      onConfirm={onConfirm}
+      onConfirm={() => {
+        diagnostics.track('snap_deleted', { sourceType: project.sourceType })
+        onConfirm()
+      }}
     />
   )
 }

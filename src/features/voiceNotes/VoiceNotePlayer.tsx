@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query'
 import { useRef, useState, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Icon } from '@/components/Icon'
@@ -6,6 +5,7 @@ import { PlayPauseButton } from '@/components/PlayPauseButton'
 import { spacing } from '@/components/theme'
 import { ThemedText } from '@/components/ThemedText'
 import { useRuntime } from '@/features/runtime/RuntimeContext'
+import { useFileSizeBytes } from '@/features/runtime/useFileSizeBytes'
 import { t } from '@/i18n'
 import type { VoiceNoteViewHandle } from '@/services/audio'
 import { useServices } from '@/services/ServicesContext'
@@ -30,10 +30,7 @@ export function VoiceNotePlayer({
   const [positionSec, setPositionSec] = useState(0)
   const isPlaying = status === 'playing'
   const hasAudioFocus = useVoiceNoteFocus(isPlaying, () => setStatus('paused'))
-  const { data: sizeBytes } = useQuery({
-    queryKey: ['fileSize', audioPath],
-    queryFn: () => fileSystem.getSizeBytes(audioPath),
-  })
+  const sizeBytes = useFileSizeBytes(audioPath)
 
   function seekToFraction(fraction: number): void {
     setPositionSec(fraction * audioDurationSec)

@@ -14,13 +14,15 @@ import { usePlaybackState } from '@/features/playback/hooks'
 import { getArtworkColors } from '@/features/projects/getArtworkColors'
 import { useOpenSource } from '@/features/projects/useOpenSource'
 import { useRuntime } from '@/features/runtime/RuntimeContext'
+import { useShareText } from '@/features/runtime/useShareText'
+import { formatMarkdown } from '@/features/sharing/formatMarkdown'
 import { DeleteSnapSheet } from '@/features/snaps/DeleteSnapSheet'
 import { NoteTextField } from '@/features/snaps/NoteTextField'
 import { SaveFailureNotice } from '@/features/snaps/SaveFailureNotice'
 import { useIsNoteReadOnly } from '@/features/snaps/useIsNoteReadOnly'
 import { useSnapEditor } from '@/features/snaps/useSnapEditor'
 import { t } from '@/i18n'
-import type { Project, Snap } from '@/types/models'
+import { isSameSource, type Project, type Snap } from '@/types/models'
 import { useUnsavedNoteGuard } from '../useUnsavedNoteGuard'
 import { NoteSummary } from './NoteSummary'
 import { ReadOnlyNote } from './ReadOnlyNote'
@@ -33,12 +35,13 @@ export function NoteDetail({ snap, project }: NoteDetailProps): ReactNode {
   const navigation = useNavigation()
   const { openSheet } = useSheet()
   const openSource = useOpenSource()
+  const shareText = useShareText()
   const editor = useSnapEditor(snap, project)
   const isLandscape = useIsLandscape()
   const isReadOnly = useIsNoteReadOnly(project.sourceType)
   const isMediaLoaded = usePlaybackState(
     ({ media, loadStatus }) =>
-      media?.sourceKey === project.sourceKey && loadStatus === 'ready'
+      isSameSource(media, project) && loadStatus === 'ready'
   )
   useUnsavedNoteGuard(editor)
 
@@ -54,6 +57,16 @@ export function NoteDetail({ snap, project }: NoteDetailProps): ReactNode {
         timeSec={snap.timeSec}
         onConfirm={deleteSnap}
       />
+    )
+  }
+
+  function shareNote(): void {
+    diagnostics.track('notes_shared', {
+      sourceType: project.sourceType,
+      isWholeProject: false,
+    })
+    void shareText(
+      formatMarkdown(project, [{ ...snap, ...editor.store.getState().note }])
     )
   }
 
@@ -84,12 +97,19 @@ export function NoteDetail({ snap, project }: NoteDetailProps): ReactNode {
       <ScreenHeader
         title={t('note.title')}
         actions={
-          <IconButton
-            icon="trash-2"
-            label={t('common.delete')}
-            disabled={isReadOnly}
-            onPress={confirmDeletion}
-          />
+          <>
+            <IconButton
+              icon="share"
+              label={t('common.share')}
+              onPress={shareNote}
+            />
+            <IconButton
+              icon="trash-2"
+              label={t('common.delete')}
+              disabled={isReadOnly}
+              onPress={confirmDeletion}
+            />
+          </>
         }
       />
       <View style={[styles.fill, isLandscape && styles.columns]}>

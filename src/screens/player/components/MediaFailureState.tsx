@@ -8,17 +8,21 @@ import { TextButton } from '@/components/TextButton'
 import { spacing } from '@/components/theme'
 import type { PlaybackFailure } from '@/features/playback/hooks'
 import { useRuntime } from '@/features/runtime/RuntimeContext'
+import { useFileSizeBytes } from '@/features/runtime/useFileSizeBytes'
 import { t } from '@/i18n'
 import type { ProjectInput } from '@/types/models'
 import { getDisplayUrl } from '@/utils/url'
 
 type MediaFailureProps = { media: ProjectInput; failure: PlaybackFailure }
 
-function describeFailure({ media, failure }: MediaFailureProps): {
+function useFailureDescription({ media, failure }: MediaFailureProps): {
   icon: IconName
   title: string
   message: string
 } {
+  const isFileMissing =
+    useFileSizeBytes(media.sourceType === 'file' ? media.sourceKey : null) ===
+    null
   if (failure === 'offline') {
     return {
       icon: 'wifi-off',
@@ -32,7 +36,9 @@ function describeFailure({ media, failure }: MediaFailureProps): {
   return {
     icon: 'circle-alert',
     title: t('playback.cannotPlay'),
-    message: t(`playback.failures.${failure}`),
+    message: isFileMissing
+      ? t('playback.missingFile')
+      : t(`playback.failures.${failure}`),
   }
 }
 
@@ -42,7 +48,7 @@ export function MediaFailureState(props: MediaFailureProps): ReactNode {
   const { sourceUrl } = props.media
   return (
     <EmptyState
-      {...describeFailure(props)}
+      {...useFailureDescription(props)}
       detail={sourceUrl ? getDisplayUrl(sourceUrl) : undefined}
     >
       {props.failure !== 'offline' && (
@@ -58,7 +64,7 @@ export function MediaFailureNotice({
   ...props
 }: MediaFailureProps & { isCompact: boolean }): ReactNode {
   const { playback } = useRuntime()
-  const description = describeFailure(props)
+  const description = useFailureDescription(props)
   // Reconnection retries by itself.
   const action =
     props.failure === 'offline'

@@ -12,10 +12,10 @@ import { useIsLandscape } from '@/components/useIsLandscape'
 import { usePlaybackFailure } from '@/features/playback/hooks'
 import { PlaybackStatusBadge } from '@/features/playback/PlaybackStatusBadge'
 import { getArtworkColors } from '@/features/projects/getArtworkColors'
+import { SourceLabel } from '@/features/projects/SourceLabel'
 import { useTimeline } from '@/features/snaps/queries'
 import type { ProjectInput } from '@/types/models'
 import { clamp } from '@/utils/clamp'
-import { getDisplayHost } from '@/utils/url'
 import { MediaFailureNotice } from './MediaFailureState'
 import { PlayerTimeline } from './PlayerTimeline'
 import { PlayerWaveform } from './PlayerWaveform'
@@ -29,9 +29,9 @@ const RESERVED_HEIGHT = 460
 const MAX_WAVEFORM_HEIGHT = 148
 const MIN_FAILURE_HEIGHT = 250
 
-type PlayerLayoutProps = { media: ProjectInput }
+type PlayerLayoutProps = { media: ProjectInput; actions: ReactNode }
 
-export function PlayerLayout({ media }: PlayerLayoutProps): ReactNode {
+export function PlayerLayout({ media, actions }: PlayerLayoutProps): ReactNode {
   const rootRef = useRef<View>(null)
   const frame = useSafeAreaFrame()
   const insets = useSafeAreaInsets()
@@ -54,7 +54,10 @@ export function PlayerLayout({ media }: PlayerLayoutProps): ReactNode {
       <Screen tintColor={tintColor} isFullWidth>
         <View style={[styles.fill, isLandscape && styles.columns]}>
           <View style={isLandscape && styles.mediaColumn}>
-            <ScreenHeader title={isLandscape ? media.title : undefined} />
+            <ScreenHeader
+              title={isLandscape ? media.title : undefined}
+              actions={actions}
+            />
             {failure ? (
               <MediaFailureNotice
                 media={media}
@@ -80,14 +83,7 @@ export function PlayerLayout({ media }: PlayerLayoutProps): ReactNode {
                 >
                   {media.title}
                 </ThemedText>
-                <ThemedText
-                  variant="caption"
-                  color="foregroundSubtle"
-                  isCompact
-                  numberOfLines={1}
-                >
-                  {media.sourceUrl && getDisplayHost(media.sourceUrl)}
-                </ThemedText>
+                <SourceLabel source={media} />
               </View>
             )}
             <Scrubber durationSec={media.durationSec} entries={entries} />

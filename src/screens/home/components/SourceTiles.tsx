@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { Icon, type IconName } from '@/components/Icon'
+import { colors, radii, spacing } from '@/components/theme'
+import { ThemedText } from '@/components/ThemedText'
+import { Touchable } from '@/components/Touchable'
+import { useOpenSource } from '@/features/projects/useOpenSource'
+import { useRuntime } from '@/features/runtime/RuntimeContext'
+import { t } from '@/i18n'
+
+export function SourceTiles(): ReactNode {
+  const { imports } = useRuntime()
+  const openSource = useOpenSource()
+
+  async function importFile(): Promise<void> {
+    const project = await imports.importFile()
+    if (project) await openSource(project)
+  }
+
+  return (
+    <View style={styles.tiles}>
+      <SourceTile
+        icon="file-up"
+        label={t('home.importFile')}
+        hint={t('home.importFileHint')}
+        onPress={importFile}
+      />
+    </View>
+  )
+}
+
+type SourceTileProps = {
+  icon: IconName
+  label: string
+  hint: string
+  onPress: () => void
+}
+
+function SourceTile({
+  icon,
+  label,
+  hint,
+  onPress,
+}: SourceTileProps): ReactNode {
+  return (
+    <Touchable
+      label={label}
+      accessibilityHint={hint}
+      onPress={onPress}
+      style={styles.tile}
+    >
+      <Icon name={icon} size={24} color="accent" />
+      <ThemedText variant="bodyStrong" isCompact style={styles.label}>
+        {label}
+      </ThemedText>
+      <ThemedText variant="caption" color="foregroundSubtle" isCompact>
+        {hint}
+      </ThemedText>
+    </Touchable>
+  )
+}
+
+const styles = StyleSheet.create({
+  tiles: {
+    marginHorizontal: spacing.screen,
+    marginTop: spacing.md,
+    flexDirection: 'row',
+    gap: spacing.md,
+  },
+  tile: {
+    flex: 1,
+    padding: spacing.lg,
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
+  },
+  label: { marginTop: spacing.md },
+})
