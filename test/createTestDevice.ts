@@ -12,6 +12,7 @@ import { createFakeConnection } from './fakes/connection'
 import { createFakeDatabase, type FakeDatabase } from './fakes/database'
 import { createFakeDiagnosticsServices } from './fakes/diagnostics'
 import { createFakeFileSystem, type FakeFile } from './fakes/fileSystem'
+import { createFakeMediaProbe } from './fakes/mediaProbe'
 import { createFakeRecorder } from './fakes/recorder'
 import { createFakeView } from './fakes/view'
 
@@ -39,6 +40,7 @@ export async function createTestDevice(
   }
   const voiceNoteHandle = { seek: jest.fn() }
   const videoView = createFakeView<VideoViewProps, VideoViewHandle>(videoHandle)
+  const mediaProbe = createFakeMediaProbe(storage.files, videoView.Component)
   const voiceNoteView = createFakeView<VoiceNoteViewProps, VoiceNoteViewHandle>(
     voiceNoteHandle
   )
@@ -64,7 +66,7 @@ export async function createTestDevice(
     audioSession: createFakeAudioSession(),
     recorder: createFakeRecorder(storage.files),
     microphonePermission: createFakeMicrophonePermission(),
-    VideoView: videoView.Component,
+    VideoView: mediaProbe.Component,
     VoiceNoteView: voiceNoteView.Component,
     shareText: jest.fn<Promise<void>, [string]>(async () => {}),
     pickMediaFile: jest.fn<Promise<PickedFile | null>, []>(async () => null),
@@ -78,6 +80,7 @@ export async function createTestDevice(
     connection,
     /** For seeding and assertions. The app is not notified of its writes. */
     repository: await openRepository(storage.database),
+    mediaProbe,
     videoView: { ...videoView, ...videoHandle },
     voiceNoteView: { ...voiceNoteView, ...voiceNoteHandle },
   }

@@ -2,7 +2,11 @@ import type { FileSystem } from '@/services/storage'
 import { listEntries, listTree } from '../../dev/fakes/filePaths'
 
 /** A file without `durationSec` is not playable. */
-export type FakeFile = { sizeBytes: number; durationSec?: number }
+export type FakeFile = {
+  sizeBytes: number
+  durationSec?: number
+  hasVideo?: boolean
+}
 
 export function createFakeFileSystem(files: Map<string, FakeFile>) {
   return {
