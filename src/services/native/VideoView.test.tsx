@@ -84,6 +84,12 @@ describe('configuration', () => {
     expect(getVideoProps().source.metadata).toEqual({ title: 'Episode' })
   })
 
+  it('has no lock-screen controls without a title', () => {
+    render(createView({ title: null }))
+
+    expect(getVideoProps().showNotificationControls).toBe(false)
+  })
+
   it('lowercases only the scheme of the URI', () => {
     render(createView({ uri: 'HTTPS://a.test/Ep.MP3?S=a~b%2F' }))
 

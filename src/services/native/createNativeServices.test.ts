@@ -11,6 +11,7 @@ jest.mock('@react-native-async-storage/async-storage', () => ({
   createAsyncStorage: jest.fn(() => mockStorage),
 }))
 jest.mock('@react-native-community/netinfo', () => ({}))
+jest.mock('@react-native-documents/picker', () => ({}))
 jest.mock('react-native-audio-api', () => ({ AudioRecorder: jest.fn() }))
 jest.mock('react-native-bootsplash', () => ({ hide: jest.fn() }))
 jest.mock('react-native-device-info', () =>

@@ -24,11 +24,15 @@ export async function pickMediaFile(): Promise<PickedFile | null> {
     })
     return {
       name,
-      sizeBytes: size,
+      // Some Android providers report an unknown size as 0 or -1.
+      sizeBytes: size !== null && size > 0 ? size : null,
       mimeType: type,
       // `keepLocalCopy` must not replace this: after `open`, iOS moves the user's original.
       async copyTo(path) {
-        await createParentDirectory(path)
+        // Copies of up to 2 GB each would fill the user's iCloud storage.
+        await createParentDirectory(path, {
+          NSURLIsExcludedFromBackupKey: true,
+        })
         // react-native-fs does not decode a file URI, and a content URI must stay encoded.
         const source = uri.startsWith('file:') ? decodeURIComponent(uri) : uri
         await RNFS.copyFile(source, getAbsolutePath(path))
