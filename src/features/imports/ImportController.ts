@@ -1,3 +1,4 @@
+import { AppState } from 'react-native'
 import { createStore } from 'zustand'
 import { showToast } from '@/components/Toast'
 import type { CoreDependencies } from '@/features/runtime/runtime'
@@ -43,7 +44,7 @@ export class ImportController {
 
   constructor(private readonly core: CoreDependencies) {}
 
-  /** Resolves with the project to open, or with null after a cancellation, a failure or a dismissal of the sheet. */
+  /** Resolves with the project to open, or with null after a cancellation or a failure, or when the user is no longer waiting. */
   async importFile(): Promise<Project | null> {
     if (this.isBusy) {
       this.store.setState(({ job }) => ({ isSheetOpen: job !== null }))
@@ -86,6 +87,8 @@ export class ImportController {
 
   private async storeFile(file: PickedFile): Promise<Project | ImportFailure> {
     const { services, repository, diagnostics } = this.core
+    // The picker returns no metadata for a file that it could not open or download.
+    if (file.name === null && file.mimeType === null) return 'copyFailed'
     const format = findFormat(file)
     if (!format) return 'wrongType'
     const declaredSizeFailure = getSizeFailure(file.sizeBytes)
@@ -187,7 +190,8 @@ export class ImportController {
         )
       return null
     }
-    if (!wasDismissed) return result
+    // Opening the project starts playback, which must not happen in the background.
+    if (!wasDismissed && AppState.currentState !== 'background') return result
     showToast(
       t('imports.finishedToast', { title: truncateText(result.title, 60) })
     )

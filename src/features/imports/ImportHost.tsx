@@ -84,6 +84,12 @@ function ImportProgress({
       </View>
       {sizeBytes !== null && (
         <ProgressBar
+          accessible
+          role="progressbar"
+          aria-label={t('imports.title')}
+          aria-valuemin={0}
+          aria-valuemax={100}
+          aria-valuenow={Math.round((100 * copiedBytes) / sizeBytes)}
           fraction={copiedBytes / sizeBytes}
           style={styles.progressBar}
         />

@@ -43,7 +43,8 @@ export function MediaProbe({ path, onResult }: MediaProbeProps): ReactNode {
         onProgress={ignoreEvent}
         onBufferingChange={ignoreEvent}
         onRemotePlayingChange={ignoreEvent}
-        onEnd={ignoreEvent}
+        // Android ends a file that has no samples without reporting a load.
+        onEnd={() => onResult(null)}
       />
     </View>
   )

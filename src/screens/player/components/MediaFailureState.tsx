@@ -20,9 +20,10 @@ function useFailureDescription({ media, failure }: MediaFailureProps): {
   title: string
   message: string
 } {
-  const isFileMissing =
-    useFileSizeBytes(media.sourceType === 'file' ? media.sourceKey : null) ===
-    null
+  const isFile = media.sourceType === 'file'
+  const sizeBytes = useFileSizeBytes(isFile ? media.sourceKey : null)
+  // iOS can report a missing file with a generic error code.
+  const isFileMissing = isFile && (failure === 'notFound' || sizeBytes === null)
   if (failure === 'offline') {
     return {
       icon: 'wifi-off',
