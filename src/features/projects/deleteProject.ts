@@ -6,8 +6,9 @@ export async function deleteProject(
   { repository, services, playback, diagnostics }: Runtime,
   project: Project
 ): Promise<void> {
-  const unreferencedPaths = await repository.projects.deleteById(project.id)
+  // Playback closes first, because media that loads during the deletion would write its project again.
   if (isSameSource(playback.store.getState().media, project)) playback.close()
+  const unreferencedPaths = await repository.projects.deleteById(project.id)
   diagnostics.track('project_deleted', { sourceType: project.sourceType })
 
   for (const path of unreferencedPaths) {
