@@ -23,6 +23,12 @@ export function ScreenHeader({
   const navigation = useNavigation()
   const isLandscape = useIsLandscape()
   const barTitle = isLandscape ? (title ?? largeTitle) : title
+
+  function closeScreen(): void {
+    // `goBack` pops the top screen, so a second press would close the previous screen too.
+    if (navigation.isFocused()) navigation.goBack()
+  }
+
   return (
     <>
       <View style={styles.bar}>
@@ -31,7 +37,7 @@ export function ScreenHeader({
             icon="chevron-left"
             iconSize={24}
             label={t('common.back')}
-            onPress={() => navigation.goBack()}
+            onPress={closeScreen}
           />
         </View>
         {barTitle !== undefined && (

@@ -1,6 +1,7 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import type { ReactNode } from 'react'
+import { Keyboard } from 'react-native'
 import { colors } from '@/components/theme'
 import { playerTransitionListeners } from '@/features/playback/videoFrame'
 import { useRuntime } from '@/features/runtime/RuntimeContext'
@@ -20,6 +21,9 @@ const navigationTheme = {
   colors: { ...DarkTheme.colors, background: colors.background },
 }
 
+/** From iOS 26 a swipe anywhere navigates back, which competes with the scrubber, swipeable rows and the mini player. */
+const edgeSwipeOptions = { fullScreenGestureEnabled: false }
+
 export function AppNavigator(): ReactNode {
   const { diagnostics } = useRuntime()
   return (
@@ -36,12 +40,20 @@ export function AppNavigator(): ReactNode {
           name="Player"
           component={PlayerScreen}
           listeners={playerTransitionListeners}
-          // From iOS 26 a swipe anywhere navigates back, which competes with the scrubber.
-          options={{ fullScreenGestureEnabled: false }}
+          options={edgeSwipeOptions}
         />
         <Stack.Screen name="NoteDetail" component={NoteDetailScreen} />
-        <Stack.Screen name="Library" component={LibraryScreen} />
-        <Stack.Screen name="Project" component={ProjectScreen} />
+        <Stack.Screen
+          name="Library"
+          component={LibraryScreen}
+          listeners={{ blur: () => Keyboard.dismiss() }}
+          options={edgeSwipeOptions}
+        />
+        <Stack.Screen
+          name="Project"
+          component={ProjectScreen}
+          options={edgeSwipeOptions}
+        />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="CollectedData" component={CollectedDataScreen} />
       </Stack.Navigator>
