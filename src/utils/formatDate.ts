@@ -9,6 +9,9 @@ const clockFormat = new Intl.DateTimeFormat(undefined, {
   minute: '2-digit',
 })
 
+/** `inline` selects the wording for the middle of a sentence, such as "yesterday". */
+type DateContext = 'inline'
+
 function getAgeDays(isoDate: string): number {
   return differenceInCalendarDays(Date.now(), isoDate)
 }
@@ -19,20 +22,20 @@ export function formatClockTime(isoDate: string): string {
 }
 
 /** Returns "Today", "Yesterday", a weekday within the last week, or else the date. */
-export function formatDay(isoDate: string): string {
+export function formatDay(isoDate: string, context?: DateContext): string {
   const ageDays = getAgeDays(isoDate)
-  if (ageDays === 0) return t('dates.today')
-  if (ageDays === 1) return t('dates.yesterday')
+  if (ageDays === 0) return t('dates.today', { context })
+  if (ageDays === 1) return t('dates.yesterday', { context })
   if (ageDays > 1 && ageDays < 7) return format(isoDate, 'EEEE')
   return format(isoDate, isThisYear(isoDate) ? 'd MMM' : 'd MMM yyyy')
 }
 
 /** Like `formatDay`, but counts minutes and hours for a recent time. */
-export function formatAge(isoDate: string): string {
+export function formatAge(isoDate: string, context?: DateContext): string {
   const minutes = differenceInMinutes(Date.now(), isoDate)
-  if (minutes < 1) return t('dates.justNow')
+  if (minutes < 1) return t('dates.justNow', { context })
   if (minutes < 60) return t('dates.minutesAgo', { minutes })
-  if (getAgeDays(isoDate) > 0) return formatDay(isoDate)
+  if (getAgeDays(isoDate) > 0) return formatDay(isoDate, context)
   return t('dates.hoursAgo', { hours: Math.floor(minutes / 60) })
 }
 

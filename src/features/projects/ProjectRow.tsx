@@ -67,5 +67,5 @@ const styles = StyleSheet.create({
   body: { flex: 1, gap: 3 },
   details: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   summary: { flexShrink: 1 },
-  progress: { width: 44 },
+  progress: { flex: 1, minWidth: 24, maxWidth: 44 },
 })

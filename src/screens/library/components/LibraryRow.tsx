@@ -22,13 +22,7 @@ export const LibraryRow = memo(function LibraryRow({
       onPress={() => navigation.navigate('Project', { sourceType, sourceKey })}
       onAction={() => confirmDeletion(project)}
     >
-      {(rowProps) => (
-        <ProjectRow
-          project={project}
-
-          {...rowProps}
-        />
-      )}
+      {(rowProps) => <ProjectRow project={project} {...rowProps} />}
     </SwipeActionRow>
   )
 })

@@ -17,7 +17,7 @@ type ProjectOverviewProps = { project: Project }
 export function ProjectOverview({ project }: ProjectOverviewProps): ReactNode {
   const openSource = useOpenSource()
   const { shareNotes } = useProjectActions()
-  const age = formatAge(project.updatedAt)
+  const age = formatAge(project.updatedAt, 'inline')
 
   return (
     <View style={styles.overview}>
@@ -36,8 +36,11 @@ export function ProjectOverview({ project }: ProjectOverviewProps): ReactNode {
           <SourceLabel source={project} />
           <ThemedText variant="caption" color="foregroundSubtle" isCompact>
             {project.durationSec === null
-              ? age
-              : `${formatDuration(project.durationSec)} · ${age}`}
+              ? t('project.updated', { age })
+              : t('project.durationAndUpdated', {
+                  duration: formatDuration(project.durationSec),
+                  age,
+                })}
           </ThemedText>
         </View>
       </View>
