@@ -1,9 +1,5 @@
 import { buildProject } from '../../../test/factories'
-import {
-  createFakeDatabase,
-  createMemoryRepository,
-} from '../../../test/fakes/database'
-import { openRepository } from './repository'
+import { createMemoryRepository } from '../../../test/fakes/database'
 
 it('reuses the project of a sourceKey, with its position', async () => {
   const { projects } = await createMemoryRepository()
@@ -27,15 +23,16 @@ it('keeps the known duration and media kind when an update has neither', async (
   expect(project).toMatchObject({ mediaKind: 'video', durationSec: 600 })
 })
 
-it('keeps a custom title on update', async () => {
-  const database = await createFakeDatabase()
-  const { projects } = await openRepository(database)
-  await projects.upsert(buildProject({ title: 'Week 1' }))
-  database.executeSync('UPDATE projects SET hasCustomTitle = 1')
+it('keeps a custom title searchable after an update', async () => {
+  const { projects } = await createMemoryRepository()
+  const { id } = await projects.upsert(buildProject({ title: 'default' }))
+  await projects.rename(id, 'Week 1')
 
-  const project = await projects.upsert(buildProject({ title: 'episode' }))
+  await projects.upsert(buildProject({ title: 'default' }))
 
-  expect(project.title).toBe('Week 1')
+  expect(await projects.search(['week'], 5)).toMatchObject([
+    { title: 'Week 1' },
+  ])
 })
 
 it('lists a reused project first', async () => {
