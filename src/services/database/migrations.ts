@@ -36,6 +36,8 @@ const MIGRATIONS: string[][] = [
       CHECK ((audioPath IS NULL) = (audioLevels IS NULL))
     ) STRICT`,
     'CREATE INDEX snapsByTime ON snaps (projectId, timeSec, createdAt)',
+    // Every launch lists the audio paths. Without this index, it would read the whole table.
+    'CREATE INDEX snapsByAudioPath ON snaps (audioPath) WHERE audioPath IS NOT NULL',
     `CREATE TABLE importedFiles (
       id TEXT PRIMARY KEY,
       originalName TEXT NOT NULL,
