@@ -3,6 +3,7 @@ import { EVENT_REGISTRY } from '@/features/diagnostics/eventRegistry'
 import type { TestDevice } from './createTestDevice'
 import { createDeviceWithConsent } from './factories'
 import { createFakeEndpoint } from './fakes/diagnostics'
+import { createPickedFile } from './fakes/pickedFile'
 import {
   emitMediaLoad,
   emitProgress,
@@ -16,8 +17,10 @@ import {
   submitLink,
   throwRenderError,
 } from './renderApp'
+import { importFile, renameProject } from './usageEvents/library'
 import { selectSpeed } from './usageEvents/playback'
-import { recoverRecording, removeVoiceNote } from './usageEvents/recording'
+import { pressAndConfirm } from './usageEvents/pressAndConfirm'
+import { recoverRecording } from './usageEvents/recording'
 
 /** Every text contains `marker` and `positionSec`, so a search for the two also finds an encoded or partial leak. */
 const contentArbitrary = fc
@@ -30,11 +33,21 @@ const contentArbitrary = fc
     marker,
     positionSec,
     url: `https://${marker}.example.org/${marker}.mp3?${marker}=${positionSec}`,
+    fileName: `${marker} ${positionSec} ${suffix}.mp3`,
+    title: `Renamed ${marker} ${positionSec} ${suffix}`,
+    query: `${marker} ${positionSec}`,
     // The second line has the form of a Hermes stack frame.
     text: `${marker} ${suffix}\n    at ${marker} (address at /${marker}:1:${positionSec})`,
   }))
 
-type Content = { url: string; text: string; positionSec: number }
+type Content = {
+  url: string
+  fileName: string
+  title: string
+  query: string
+  text: string
+  positionSec: number
+}
 type Step = (device: TestDevice, content: Content) => Promise<void>
 
 function createError({ text, url }: Content) {
@@ -47,6 +60,39 @@ function createError({ text, url }: Content) {
 const STEPS: Record<string, Step> = {
   async rejectLink(_device, { url }) {
     await submitLink(url.replace('https', 'ftp'))
+  },
+
+  async failImport(device, content) {
+    const file = createPickedFile(device, { name: content.fileName })
+    file.copyTo.mockRejectedValue(createError(content))
+    device.services.pickMediaFile.mockResolvedValueOnce(file)
+    await pressButton('Import file')
+    await pressButton('Close')
+  },
+
+  async importAndRenameProject(device, { fileName, title, text }) {
+    await importFile(device, { name: fileName })
+    await emitMediaLoad(device)
+    await renameProject(title)
+    await openRecordingPanel()
+    await enterText('Text note', text)
+    await pressButton('Save')
+    await pressButton('Back')
+  },
+
+  async searchShareAndDelete(_device, { query }) {
+    await pressButton('Library')
+    await enterText('Search notes and titles', query)
+    await pressButton(/, 1 snap/)
+    await pressButton('More')
+    await pressButton('Share notes')
+    await pressButton(/^0:00, /)
+    await pressButton('Share')
+    await pressAndConfirm('Delete')
+    await pressButton('More')
+    await pressButton('Delete project')
+    await pressButton('Delete')
+    await pressButton('Back')
   },
 
   async saveNote(device, { url, text, positionSec }) {
@@ -72,7 +118,7 @@ const STEPS: Record<string, Step> = {
     await submitLink(url)
     await pressButton('Open note')
     await pressButton('Play')
-    await removeVoiceNote()
+    await pressAndConfirm('Remove')
     await pressButton('Back')
     await pressButton('Back')
   },
@@ -136,7 +182,7 @@ function dumpDiagnosticsTables({ storage }: TestDevice) {
 function readRowIds({ storage }: TestDevice) {
   return storage.database
     .executeSync<{ id: string }>(
-      'SELECT id FROM projects UNION SELECT id FROM snaps'
+      'SELECT id FROM projects UNION SELECT id FROM snaps UNION SELECT id FROM importedFiles'
     )
     .map(({ id }) => id)
 }
@@ -147,7 +193,12 @@ it.each(fc.sample(contentArbitrary, { seed: 1, numRuns: 3 }))(
     const endpoint = createFakeEndpoint()
     const device = await renderApp(await createDeviceWithConsent())
 
-    for (const runStep of Object.values(STEPS)) await runStep(device, content)
+    const rowIds = new Set<string>()
+    for (const runStep of Object.values(STEPS)) {
+      await runStep(device, content)
+      // A later step can delete these rows.
+      for (const id of readRowIds(device)) rowIds.add(id)
+    }
     // Last, because it replaces the process that `device` controls.
     await recoverRecording(device)
     const storedText = dumpDiagnosticsTables(device)
@@ -157,7 +208,7 @@ it.each(fc.sample(contentArbitrary, { seed: 1, numRuns: 3 }))(
     const privateValues = [
       content.marker,
       String(content.positionSec),
-      ...readRowIds(device),
+      ...rowIds,
     ]
     // These prove that the steps reach every source of events.
     const expectedValues = [

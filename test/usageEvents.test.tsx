@@ -2,6 +2,7 @@ import type { EventName } from '@/features/diagnostics/eventRegistry'
 import { createDeviceWithConsent, readEventProps } from './factories'
 import { renderPlayerScreen } from './renderApp'
 import { APP_SCENARIOS } from './usageEvents/app'
+import { LIBRARY_SCENARIOS } from './usageEvents/library'
 import { PLAYBACK_SCENARIOS } from './usageEvents/playback'
 import { RECORDING_SCENARIOS } from './usageEvents/recording'
 import type { Scenario, ScenariosByEvent } from './usageEvents/scenario'
@@ -10,6 +11,7 @@ import { SNAP_SCENARIOS } from './usageEvents/snaps'
 /** The type requires scenarios for each event of the registry. */
 const SCENARIOS: ScenariosByEvent = {
   ...APP_SCENARIOS,
+  ...LIBRARY_SCENARIOS,
   ...PLAYBACK_SCENARIOS,
   ...RECORDING_SCENARIOS,
   ...SNAP_SCENARIOS,

@@ -1,14 +1,13 @@
-import { screen, userEvent } from '@testing-library/react-native'
 import { getSegmentDirectory } from '@/features/recording/recordingFiles'
 import type { TestDevice } from '../createTestDevice'
 import { readSnaps } from '../factories'
 import {
-  advanceTime,
   openRecordingPanel,
   pressButton,
   relaunchApp,
   startRecording,
 } from '../renderApp'
+import { pressAndConfirm } from './pressAndConfirm'
 import type { ScenariosByEvent } from './scenario'
 
 export async function recordSnap(
@@ -29,14 +28,6 @@ export async function recoverRecording(device: TestDevice) {
     durationSec: 30,
   })
   await relaunchApp(device)
-}
-
-/** Starts in Note detail. */
-export async function removeVoiceNote() {
-  await pressButton('Remove')
-  const confirmButton = screen.getAllByRole('button', { name: 'Remove' }).at(-1)
-  await userEvent.press(confirmButton!)
-  await advanceTime(0)
 }
 
 export const RECORDING_SCENARIOS = {
@@ -99,7 +90,7 @@ export const RECORDING_SCENARIOS = {
       async runSteps(device) {
         await recordSnap(device, 5)
         await pressButton('Open note')
-        await removeVoiceNote()
+        await pressAndConfirm('Remove')
       },
       expectedProps: [{}],
     },

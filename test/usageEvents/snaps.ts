@@ -1,8 +1,9 @@
 import { enterText, openRecordingPanel, pressButton } from '../renderApp'
+import { pressAndConfirm } from './pressAndConfirm'
 import { recordSnap } from './recording'
 import type { ScenariosByEvent } from './scenario'
 
-async function saveSnap() {
+export async function saveSnap() {
   await openRecordingPanel()
   await pressButton('Save')
 }
@@ -35,6 +36,17 @@ export const SNAP_SCENARIOS = {
     {
       title: 'Discard',
       runSteps: (device) => recordSnap(device, 5, 'Discard'),
+      expectedProps: [{ sourceType: 'url' }],
+    },
+  ],
+  snap_deleted: [
+    {
+      title: 'a confirmed deletion',
+      async runSteps() {
+        await saveSnap()
+        await pressButton('Open note')
+        await pressAndConfirm('Delete')
+      },
       expectedProps: [{ sourceType: 'url' }],
     },
   ],
