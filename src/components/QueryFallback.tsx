@@ -5,7 +5,7 @@ import { Button } from './Button'
 import { EmptyState } from './EmptyState'
 import { LoadingState } from './LoadingState'
 
-type QueryFallbackProps = { query: UseQueryResult }
+type QueryFallbackProps = { query: Pick<UseQueryResult, 'isError' | 'refetch'> }
 
 /** The loading or error state of a query that has no data. */
 export function QueryFallback({ query }: QueryFallbackProps): ReactNode {

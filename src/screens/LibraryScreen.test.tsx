@@ -1,4 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native'
+import { SectionList } from 'react-native'
+import { LIBRARY_PAGE_SIZE } from '@/services/database/projects'
 import { createTestDevice, type TestDevice } from '../../test/createTestDevice'
 import { seedProject, seedVoiceNote } from '../../test/factories'
 import {
@@ -183,4 +185,18 @@ describe('deleting a project', () => {
     expect(screen.getByText(/storage is full/)).toBeOnTheScreen()
     expect(getButton(EPISODE_ROW)).toBeVisible()
   })
+})
+
+it('reads the next page at the end of the list', async () => {
+  const device = await createTestDevice()
+  for (let index = 0; index <= LIBRARY_PAGE_SIZE; index++) {
+    await seedProject(device, { sourceKey: `https://example.org/${index}.mp3` })
+  }
+  await renderLibrary(device)
+  const list = screen.UNSAFE_getByType(SectionList)
+  expect(list.props.sections[0].data).toHaveLength(LIBRARY_PAGE_SIZE)
+
+  await runAction(() => fireEvent(list, 'endReached'))
+
+  expect(list.props.sections[0].data).toHaveLength(LIBRARY_PAGE_SIZE + 1)
 })

@@ -159,7 +159,7 @@ describe('Rename', () => {
     await emitMediaLoad(device)
     await openRecordingPanel()
 
-    expect(await device.repository.projects.listRecent()).toMatchObject([
+    expect(await device.repository.projects.listLibraryPage(0)).toMatchObject([
       { title: 'Week 1', snapCount: 3 },
     ])
   })

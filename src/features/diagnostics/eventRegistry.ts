@@ -48,13 +48,7 @@ export const EVENT_REGISTRY = {
   },
   playback_interrupted: {},
   playback_reconnected: {},
-  speed_changed: {
-    speedPercent: {
-      kind: 'bucket',
-      unit: 'percent',
-      lowerBounds: [0, 100, 125, 150, 200],
-    },
-  },
+  speed_changed: {},
   mini_player_dismissed: {},
   link_rejected: {
     cause: {

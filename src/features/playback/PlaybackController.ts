@@ -133,7 +133,7 @@ export class PlaybackController {
   }
 
   setRate(rate: PlaybackRate): void {
-    this.core.diagnostics.track('speed_changed', { speedPercent: rate * 100 })
+    this.core.diagnostics.track('speed_changed', {})
     this.store.setState({ rate })
   }
 

@@ -50,9 +50,12 @@ async function createImportedProject() {
 
 async function readStorage(device: TestDevice) {
   return {
-    projects: await device.repository.projects.listRecent(),
+    projects: await device.repository.projects.listLibraryPage(0),
     snaps: await readSnaps(device),
-    referencedPaths: await device.repository.listReferencedPaths(),
+    referencedPaths: [
+      ...(await device.repository.snaps.listAudioPaths()),
+      ...(await device.repository.importedFiles.listPaths()),
+    ],
     filePaths: [...device.storage.files.keys()],
   }
 }

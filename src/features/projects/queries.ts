@@ -1,5 +1,12 @@
-import type { UseQueryResult } from '@tanstack/react-query'
+import { useIsFocused } from '@react-navigation/native'
+import {
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+} from '@tanstack/react-query'
+import { useRuntime } from '@/features/runtime/RuntimeContext'
 import { useRepositoryQuery } from '@/features/runtime/useRepositoryQuery'
+import { LIBRARY_PAGE_SIZE } from '@/services/database/projects'
 import type { Project, ProjectSummary, SourceId } from '@/types/models'
 
 const RECENT_PROJECT_COUNT = 5
@@ -12,12 +19,20 @@ export function useRecentProjects(): UseQueryResult<ProjectSummary[]> {
   })
 }
 
-/** It does not follow positions, because playback would then read the whole library every few seconds. */
-export function useAllProjects(): UseQueryResult<ProjectSummary[]> {
-  return useRepositoryQuery({
-    queryKey: ['projects'],
-    topics: ['projects'],
-    readData: ({ projects }) => projects.listRecent(),
+/** Reads one page at a time. It ignores positions, because playback would otherwise read every page again every few seconds. */
+export function useLibraryProjects(): UseInfiniteQueryResult<ProjectSummary[]> {
+  const { projects } = useRuntime().repository
+  return useInfiniteQuery({
+    queryKey: ['libraryProjects'],
+    queryFn: ({ pageParam: offset }) => projects.listLibraryPage(offset),
+    initialPageParam: 0,
+    getNextPageParam: (lastPage, pages) =>
+      lastPage.length === LIBRARY_PAGE_SIZE
+        ? pages.length * LIBRARY_PAGE_SIZE
+        : null,
+    select: ({ pages }) => pages.flat(),
+    meta: { topics: ['projects'] },
+    enabled: useIsFocused(),
   })
 }
 

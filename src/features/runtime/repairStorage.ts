@@ -8,10 +8,11 @@ import type { CoreDependencies, Runtime } from './runtime'
  * Removes nothing when the database read fails, and never a directory of segments.
  */
 async function reconcileDirectory(
-  { services: { fileSystem }, repository, diagnostics }: CoreDependencies,
-  directory: string
+  { services: { fileSystem }, diagnostics }: CoreDependencies,
+  directory: string,
+  listReferencedPaths: () => Promise<string[]>
 ): Promise<string[]> {
-  const referencedPaths = new Set(await repository.listReferencedPaths())
+  const referencedPaths = new Set(await listReferencedPaths())
   const entries = await fileSystem.listDirectory(directory)
   const filePaths = new Set(
     entries
@@ -33,12 +34,18 @@ export async function repairStorage(
   core: CoreDependencies
 ): Promise<Pick<Runtime, 'recoveries' | 'missingAudioPaths'>> {
   const { recordError } = core.diagnostics
+  const { snaps, importedFiles } = core.repository
   const recoveries = await recoverRecordings(core).catch(recordError)
   const missingPaths = await reconcileDirectory(
     core,
-    RECORDINGS_DIRECTORY
+    RECORDINGS_DIRECTORY,
+    snaps.listAudioPaths
   ).catch(recordError)
-  await reconcileDirectory(core, IMPORTS_DIRECTORY).catch(recordError)
+  await reconcileDirectory(
+    core,
+    IMPORTS_DIRECTORY,
+    importedFiles.listPaths
+  ).catch(recordError)
   return {
     recoveries: recoveries ?? [],
     missingAudioPaths: new Set(missingPaths ?? []),

@@ -27,6 +27,12 @@ export class Connection {
     return row ?? null
   }
 
+  /** Returns the one column that `sql` selects, which must be named `value`. */
+  async readValues<Value>(sql: string): Promise<Value[]> {
+    const rows = await this.readRows<{ value: Value }>(sql)
+    return rows.map(({ value }) => value)
+  }
+
   /** Runs `operation` in a transaction, then notifies the listeners of `topics`. */
   async runTransaction<Result>(
     topics: ChangeTopic[],

@@ -3,6 +3,7 @@ import type { Connection } from './connection'
 import { upsertProject } from './projects'
 
 export interface ImportedFileRepository {
+  listPaths(): Promise<string[]>
   /** Inserts `file` and its project in one transaction. */
   insert(file: ImportedFile, project: ProjectInput): Promise<Project>
 }
@@ -11,6 +12,9 @@ export function createImportedFileRepository(
   connection: Connection
 ): ImportedFileRepository {
   return {
+    listPaths: () =>
+      connection.readValues('SELECT localPath AS value FROM importedFiles'),
+
     insert: (file, project) =>
       connection.runTransaction(['projects'], async (execute) => {
         await execute(

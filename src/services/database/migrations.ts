@@ -19,6 +19,9 @@ const MIGRATIONS: string[][] = [
       UNIQUE (sourceKey, sourceType)
     ) STRICT`,
     'CREATE INDEX projectsByUpdatedAt ON projects (updatedAt)',
+    `CREATE INDEX projectsBySourceType ON projects (
+      CASE sourceType WHEN 'url' THEN 0 WHEN 'file' THEN 1 ELSE 2 END, updatedAt DESC
+    )`,
     `CREATE TABLE snaps (
       id TEXT PRIMARY KEY,
       projectId TEXT NOT NULL REFERENCES projects (id) ON DELETE CASCADE,

@@ -9,11 +9,15 @@ import { normalizeSearchText } from '@/utils/normalizeSearchText'
 import type { Connection, Execute } from './connection'
 import { matchAllTerms } from './matchAllTerms'
 
+export const LIBRARY_PAGE_SIZE = 200
+
 export interface ProjectRepository {
   findById(id: string): Promise<Project | null>
   findBySource(source: SourceId): Promise<Project | null>
-  /** Lists the most recently used projects first, or all of them without `limit`. */
-  listRecent(limit?: number): Promise<ProjectSummary[]>
+  /** Lists the most recently used projects first. */
+  listRecent(limit: number): Promise<ProjectSummary[]>
+  /** Lists projects in the order of `SOURCE_TYPES`, with the most recently used of each type first. */
+  listLibraryPage(offset: number): Promise<ProjectSummary[]>
   /** Lists the most recent projects whose normalized title contains every term. */
   search(terms: string[], limit: number): Promise<ProjectSummary[]>
   /** Creates the project of `input`'s source, or updates it and marks it as used. */
@@ -84,11 +88,18 @@ export function createProjectRepository(
         [sourceKey, sourceType]
       ),
 
-    // A negative LIMIT sets no bound.
-    listRecent: (limit = -1) =>
+    listRecent: (limit) =>
       connection.readRows(`${SELECT_SUMMARIES} ${RECENT_FIRST} LIMIT ?`, [
         limit,
       ]),
+
+    listLibraryPage: (offset) =>
+      connection.readRows(
+        `${SELECT_SUMMARIES}
+         ORDER BY CASE sourceType WHEN 'url' THEN 0 WHEN 'file' THEN 1 ELSE 2 END, updatedAt DESC
+         LIMIT ? OFFSET ?`,
+        [LIBRARY_PAGE_SIZE, offset]
+      ),
 
     search: (terms, limit) =>
       connection.readRows(

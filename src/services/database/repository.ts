@@ -12,8 +12,6 @@ export interface Repository {
   projects: ProjectRepository
   snaps: SnapRepository
   importedFiles: ImportedFileRepository
-  /** Lists the path of every voice note and imported file. */
-  listReferencedPaths(): Promise<string[]>
   /** `listener` is called after each committed write. */
   addChangeListener(listener: ChangeListener): void
 }
@@ -36,13 +34,6 @@ export async function openRepository(
     projects: createProjectRepository(connection),
     snaps: createSnapRepository(connection),
     importedFiles: createImportedFileRepository(connection),
-    async listReferencedPaths() {
-      const rows = await connection.readRows<{ path: string }>(
-        `SELECT audioPath AS path FROM snaps WHERE audioPath IS NOT NULL
-         UNION ALL SELECT localPath FROM importedFiles`
-      )
-      return rows.map(({ path }) => path)
-    },
     addChangeListener: (listener) => connection.addChangeListener(listener),
   }
 }

@@ -20,6 +20,7 @@ export interface SnapRepository {
   listByProject(projectId: string): Promise<Snap[]>
   /** Lists the newest snaps whose normalized text contains every term. */
   search(terms: string[], limit: number): Promise<NoteMatch[]>
+  listAudioPaths(): Promise<string[]>
   /** Inserts `snap` and, in the same transaction, creates or updates its project. */
   insert(project: ProjectInput, snap: SnapInput): Promise<void>
   /** Rejects when the snap does not exist. */
@@ -100,6 +101,11 @@ export function createSnapRepository(connection: Connection): SnapRepository {
         `SELECT id, timeSec, text, (SELECT title FROM projects WHERE id = projectId) AS projectTitle
          FROM snaps WHERE ${matchAllTerms('searchText', terms)} ORDER BY rowid DESC LIMIT ?`,
         [...terms, limit]
+      ),
+
+    listAudioPaths: () =>
+      connection.readValues(
+        'SELECT audioPath AS value FROM snaps WHERE audioPath IS NOT NULL'
       ),
 
     insert: (projectInput, snap) =>

@@ -4,7 +4,7 @@ import { SectionList } from 'react-native'
 import { Button } from '@/components/Button'
 import { EmptyState } from '@/components/EmptyState'
 import { QueryFallback } from '@/components/QueryFallback'
-import { useAllProjects } from '@/features/projects/queries'
+import { useLibraryProjects } from '@/features/projects/queries'
 import { t } from '@/i18n'
 import { SOURCE_TYPES } from '@/types/models'
 import { LibraryRow } from './LibraryRow'
@@ -12,7 +12,7 @@ import { sectionListProps } from './sectionListProps'
 
 export function ProjectList(): ReactNode {
   const navigation = useNavigation()
-  const query = useAllProjects()
+  const query = useLibraryProjects()
   const projects = query.data
 
   if (!projects) return <QueryFallback query={query} />
@@ -41,6 +41,9 @@ export function ProjectList(): ReactNode {
     <SectionList
       {...sectionListProps}
       sections={sections.filter(({ data }) => data.length > 0)}
+      onEndReached={() =>
+        query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })
+      }
       renderItem={({ item }) => <LibraryRow project={item} />}
     />
   )

@@ -1,12 +1,14 @@
 import { useNavigation } from '@react-navigation/native'
 import type { ReactNode } from 'react'
 import { useSheet } from '@/components/SheetHost'
+import { showToast } from '@/components/Toast'
 import { useRuntime } from '@/features/runtime/RuntimeContext'
 import { useStorageErrorHandler } from '@/features/runtime/useStorageErrorHandler'
 import { DeleteSnapSheet } from '@/features/snaps/DeleteSnapSheet'
 import { useTimeline } from '@/features/snaps/queries'
 import { SnapEditor } from '@/features/snaps/SnapEditor'
 import { Timeline } from '@/features/snaps/Timeline'
+import { useIsNoteReadOnly } from '@/features/snaps/useIsNoteReadOnly'
 import { t } from '@/i18n'
 import type { AppNavigation } from '@/navigation/routes'
 import type { Project, TimelineEntry } from '@/types/models'
@@ -19,6 +21,7 @@ export function ProjectTimeline({ project }: ProjectTimelineProps): ReactNode {
   const navigation = useNavigation<AppNavigation>()
   const { openSheet } = useSheet()
   const handleStorageError = useStorageErrorHandler()
+  const isReadOnly = useIsNoteReadOnly(project.sourceType)
   const query = useTimeline(project)
 
   async function deleteSnap(snapId: string): Promise<void> {
@@ -32,6 +35,7 @@ export function ProjectTimeline({ project }: ProjectTimelineProps): ReactNode {
   }
 
   function confirmDeletion({ id, timeSec }: TimelineEntry): void {
+    if (isReadOnly) return showToast(t('note.deleteOffline'))
     openSheet(
       <DeleteSnapSheet
         project={project}
