@@ -1,6 +1,12 @@
 import { useState, type ReactElement } from 'react'
 import logoUrl from '../assets/logo.svg'
-import { EPISODE, LECTURE } from './samples'
+import {
+  ARTICLE_PAGE,
+  AUDIO_PAGE,
+  EPISODE,
+  LECTURE,
+  VIDEO_PAGE,
+} from './samples'
 
 const COPIED_LABEL_DURATION_MS = 1500
 
@@ -44,6 +50,9 @@ export function Sidebar({ isDemo }: SidebarProps): ReactElement {
       <ul>
         <SampleLink title="Sample podcast" url={EPISODE.url} />
         <SampleLink title="Sample video" url={LECTURE.url} />
+        <SampleLink title="Web page with video" url={VIDEO_PAGE.url} />
+        <SampleLink title="Web page with audio" url={AUDIO_PAGE.url} />
+        <SampleLink title="Web page without media" url={ARTICLE_PAGE.url} />
       </ul>
       {isDemo ? (
         <a href="/">Leave the demo</a>

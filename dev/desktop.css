@@ -3,6 +3,8 @@
 #sidebar {
   display: none;
   width: 400px;
+  max-height: 100dvh;
+  overflow-y: auto;
   color: #aeb4c0;
   font:
     16px/24px Figtree-Regular,

@@ -21,3 +21,20 @@ export const VOICE_NOTE: Sample = {
   mediaKind: 'audio',
   durationSec: 14,
 }
+
+export type SamplePage = { url: string; title: string }
+
+export const VIDEO_PAGE: SamplePage = {
+  url: `${SAMPLES_URL}/video.html`,
+  title: 'Matrices, drawn step by step',
+}
+
+export const AUDIO_PAGE: SamplePage = {
+  url: `${SAMPLES_URL}/audio.html`,
+  title: 'Why we forget what we read',
+}
+
+export const ARTICLE_PAGE: SamplePage = {
+  url: `${SAMPLES_URL}/article.html`,
+  title: 'A short history of jazz',
+}
