@@ -4,6 +4,7 @@ import type { ResponseHeaders } from '@/services/fetchHeaders'
 import type { PickedFile } from '@/services/filePicker'
 import type { Services } from '@/services/services'
 import type { VideoViewHandle, VideoViewProps } from '@/services/video'
+import type { WebViewHandle, WebViewProps } from '@/services/webView'
 import {
   createFakeAudioSession,
   createFakeMicrophonePermission,
@@ -38,6 +39,14 @@ export async function createTestDevice(
     seek: jest.fn(),
     getPositionSec: jest.fn(async () => 0),
   }
+  const webViewHandle = {
+    loadUrl: jest.fn(),
+    goBack: jest.fn(),
+    goForward: jest.fn(),
+    reload: jest.fn(),
+    evaluateScript: jest.fn(),
+  }
+  const webView = createFakeView<WebViewProps, WebViewHandle>(webViewHandle)
   const voiceNoteHandle = { seek: jest.fn() }
   const videoView = createFakeView<VideoViewProps, VideoViewHandle>(videoHandle)
   const mediaProbe = createFakeMediaProbe(storage.files, videoView.Component)
@@ -67,6 +76,7 @@ export async function createTestDevice(
     recorder: createFakeRecorder(storage.files),
     microphonePermission: createFakeMicrophonePermission(),
     VideoView: mediaProbe.Component,
+    WebView: webView.Component,
     VoiceNoteView: voiceNoteView.Component,
     shareText: jest.fn<Promise<void>, [string]>(async () => {}),
     pickMediaFile: jest.fn<Promise<PickedFile | null>, []>(async () => null),
@@ -82,6 +92,7 @@ export async function createTestDevice(
     repository: await openRepository(storage.database),
     mediaProbe,
     videoView: { ...videoView, ...videoHandle },
+    webView: { ...webView, ...webViewHandle },
     voiceNoteView: { ...voiceNoteView, ...voiceNoteHandle },
   }
 }

@@ -1,4 +1,9 @@
+import { createStore } from 'zustand'
 import type { EventName } from '@/features/diagnostics/eventRegistry'
+import type {
+  CapturedMoment,
+  SnapTarget,
+} from '@/features/snaps/SnapPanelController'
 import type { ProjectInput, SnapInput, VoiceNote } from '@/types/models'
 import { createId } from '@/utils/createId'
 import { createTestDevice, type TestDevice } from './createTestDevice'
@@ -30,6 +35,15 @@ export function buildSnap(overrides: Partial<SnapInput> = {}): SnapInput {
     pageTitle: null,
     createdAt: new Date().toISOString(),
     ...overrides,
+  }
+}
+
+export function buildSnapTarget(moment: CapturedMoment): SnapTarget {
+  return {
+    store: createStore(() => ({})),
+    isPlaying: true,
+    togglePlaying: jest.fn(),
+    captureMoment: async () => moment,
   }
 }
 

@@ -31,6 +31,8 @@ type BottomSheetProps = {
   /** Called after a drag, a backdrop press or Android's back button. */
   onRequestClose: () => void
   isBackdropDisabled?: boolean
+  /** Leaves the content behind the sheet undimmed. */
+  hasClearBackdrop?: boolean
 }
 
 /** An in-tree sheet. A native `Modal` would cover the toasts. */
@@ -65,6 +67,7 @@ function AnimatedSheet({
   children,
   onRequestClose,
   isBackdropDisabled,
+  hasClearBackdrop,
 }: BottomSheetProps & { isOpen: boolean }): ReactNode {
   const insets = useSafeAreaInsets()
   const frame = useSafeAreaFrame()
@@ -122,7 +125,13 @@ function AnimatedSheet({
       aria-hidden={!isOpen}
       style={[styles.container, !isOpen && styles.closing]}
     >
-      <Animated.View style={[styles.backdrop, backdropStyle]}>
+      <Animated.View
+        style={[
+          StyleSheet.absoluteFill,
+          !hasClearBackdrop && styles.backdrop,
+          backdropStyle,
+        ]}
+      >
         <Pressable
           testID="sheet-backdrop"
           accessible={false}
@@ -160,7 +169,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   closing: { pointerEvents: 'none' },
-  backdrop: { ...StyleSheet.absoluteFill, backgroundColor: colors.backdrop },
+  backdrop: { backgroundColor: colors.backdrop },
   sheet: {
     flexShrink: 1,
     width: '100%',

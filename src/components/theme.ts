@@ -14,6 +14,8 @@ export const colors = {
   accentSurface: '#30260F',
   danger: '#FF6B6B',
   dangerSurface: '#351A1D',
+  /** Lightens `background` to `surface`, and `surface` to `surfaceRaised`. */
+  highlight: 'rgba(190, 205, 245, 0.065)',
   selection: 'rgba(255, 182, 39, 0.55)',
   backdrop: 'rgba(0, 0, 0, 0.6)',
   videoBackground: '#000000',

@@ -5,12 +5,14 @@ import { Keyboard } from 'react-native'
 import { colors } from '@/components/theme'
 import { playerTransitionListeners } from '@/features/playback/videoFrame'
 import { useRuntime } from '@/features/runtime/RuntimeContext'
+import { BrowserScreen } from '@/screens/BrowserScreen'
 import { CollectedDataScreen } from '@/screens/CollectedDataScreen'
 import { HomeScreen } from '@/screens/HomeScreen'
 import { LibraryScreen } from '@/screens/LibraryScreen'
 import { NoteDetailScreen } from '@/screens/NoteDetailScreen'
 import { PlayerScreen } from '@/screens/PlayerScreen'
 import { ProjectScreen } from '@/screens/ProjectScreen'
+import { RecentPagesScreen } from '@/screens/RecentPagesScreen'
 import { SettingsScreen } from '@/screens/SettingsScreen'
 import type { RouteParams } from './routes'
 
@@ -52,6 +54,17 @@ export function AppNavigator(): ReactNode {
         <Stack.Screen
           name="Project"
           component={ProjectScreen}
+          options={edgeSwipeOptions}
+        />
+        <Stack.Screen
+          name="Browser"
+          component={BrowserScreen}
+          // The edge swipe belongs to the page's own history.
+          options={{ gestureEnabled: false }}
+        />
+        <Stack.Screen
+          name="RecentPages"
+          component={RecentPagesScreen}
           options={edgeSwipeOptions}
         />
         <Stack.Screen name="Settings" component={SettingsScreen} />

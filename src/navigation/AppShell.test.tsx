@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native'
 import { createTestDevice } from '../../test/createTestDevice'
 import { createTestRuntime } from '../../test/createTestRuntime'
-import { buildProject, readSnaps } from '../../test/factories'
+import { buildProject, buildSnapTarget, readSnaps } from '../../test/factories'
 import {
   getButton,
   relaunchApp,
@@ -12,10 +12,12 @@ import {
 /** Abandons a process that has recorded `durationSec` with draft text, and returns the device for the next launch. */
 async function killProcessWhileRecording(durationSec: number) {
   const { device, snapPanel } = await createTestRuntime()
-  await snapPanel.createSnap(async () => ({
-    project: buildProject(),
-    positionSec: 83,
-  }))
+  await snapPanel.createSnap(
+    buildSnapTarget({
+      project: buildProject(),
+      positionSec: 83,
+    })
+  )
   await snapPanel.startRecording()
   snapPanel.store.getState().editor!.setText('draft')
   device.services.recorder.emitAudio(durationSec)

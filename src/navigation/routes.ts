@@ -11,6 +11,9 @@ export type RouteParams = {
   NoteDetail: { snapId: string }
   Library: undefined
   Project: SourceId
+  /** Without parameters it shows the start page. */
+  Browser: { url: string; startSec?: number } | undefined
+  RecentPages: undefined
   Settings: undefined
   CollectedData: undefined
 }

@@ -10,6 +10,7 @@ import type { ResponseHeaders } from './fetchHeaders'
 import type { PickedFile } from './filePicker'
 import type { FileSystem, KeyValueStorage, SqlDatabase } from './storage'
 import type { VideoViewProps } from './video'
+import type { WebViewProps } from './webView'
 
 /** Everything that the app needs from the platform. Each entry point passes its own implementation to `App`. */
 export type Services = DiagnosticsServices & {
@@ -23,6 +24,7 @@ export type Services = DiagnosticsServices & {
   recorder: Recorder
   microphonePermission: MicrophonePermission
   VideoView: ComponentType<VideoViewProps>
+  WebView: ComponentType<WebViewProps>
   VoiceNoteView: ComponentType<VoiceNoteViewProps>
   /** Opens the system share sheet. Dismissing it is not an error. */
   shareText: (text: string) => Promise<void>

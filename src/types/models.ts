@@ -92,3 +92,10 @@ export type ImportedFile = {
   sizeBytes: number
   importedAt: string
 }
+
+export type RecentPage = {
+  id: string
+  url: string
+  title: string
+  visitedAt: string
+}

@@ -59,6 +59,11 @@ export function decodeUrlText(text: string): string {
   }
 }
 
+/** Returns a fragment that selects the page, such as `#/lesson/2`, or else an empty string. */
+export function getHashRoute(address: string): string {
+  return /#[/!].*/.exec(address)?.[0] ?? ''
+}
+
 export function getDisplayHost(address: string): string {
   return new URL(address).host.replace(/^www\./, '')
 }

@@ -18,6 +18,7 @@ export class AudioFocus {
   private readonly holders = new Map<AudioClient, FocusLossListener>()
   private readonly mutex = new Mutex()
   private onResume: (() => void) | null = null
+  private pausePage: (() => void) | null = null
 
   constructor(
     private readonly session: AudioSession,
@@ -34,6 +35,7 @@ export class AudioFocus {
   /** Resolves when `client` may start. Rejects when the system refuses, as it does during a call. */
   async acquire(client: AudioClient, onLoss: FocusLossListener): Promise<void> {
     this.onResume = null
+    if (client !== 'recording') this.pausePage?.()
     this.revoke(PREEMPTED_CLIENTS[client], 'preempted')
     this.holders.set(client, onLoss)
     try {
@@ -48,6 +50,18 @@ export class AudioFocus {
   async release(client: AudioClient): Promise<void> {
     if (!this.holders.delete(client)) return
     await this.updateSession().catch(this.diagnostics.recordError)
+  }
+
+  /**
+   * Leaves audio focus to Browser's page until the returned function is called.
+   * A recording mixes with the page, and any other client calls `pausePage`.
+   */
+  attachPage(pausePage: () => void): () => void {
+    this.pausePage = pausePage
+    void this.release('media')
+    return () => {
+      if (this.pausePage === pausePage) this.pausePage = null
+    }
   }
 
   isHeldBy(client: AudioClient): boolean {
@@ -84,7 +98,8 @@ export class AudioFocus {
         ? this.session.deactivate()
         : this.session.activate({
             isRecording: this.holders.has('recording'),
-            mixesWithPage: false,
+            mixesWithPage:
+              this.pausePage !== null && !this.holders.has('media'),
           })
     )
   }

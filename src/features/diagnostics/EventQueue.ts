@@ -97,7 +97,9 @@ export class EventQueue {
   /** Returns the oldest events first. */
   async listEvents(limit = MAX_QUEUE_LENGTH): Promise<QueuedEvent[]> {
     const rows = await this.database.execute<EventRow>(SELECT_EVENTS, [limit])
-    return rows.map((row) => ({ ...row, props: JSON.parse(row.props) }))
+    return rows.map(
+      (row) => ({ ...row, props: JSON.parse(row.props) }) as QueuedEvent
+    )
   }
 
   /** Returns the oldest events and marks them as sent, so a resent event is identical. */

@@ -33,6 +33,11 @@ const ICONS: Record<QueuedEvent['name'], IconName> = {
   project_deleted: 'trash-2',
   library_searched: 'search',
   notes_shared: 'share',
+  address_entered: 'globe',
+  page_failed: 'triangle-alert',
+  page_captured: 'timer',
+  page_position_restored: 'timer-reset',
+  recent_pages_removed: 'history',
   error: 'triangle-alert',
 }
 

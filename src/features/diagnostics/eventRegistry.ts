@@ -1,5 +1,6 @@
 import { IMPORT_FAILURES } from '@/features/imports/importRules'
 import { MEDIA_FAILURES } from '@/services/video'
+import { PAGE_FAILURES } from '@/services/webView'
 import { MEDIA_KINDS, SOURCE_TYPES } from '@/types/models'
 
 /** There is no free-text kind, so an event cannot carry user content. */
@@ -31,6 +32,8 @@ export const EVENT_REGISTRY = {
         'NoteDetail',
         'Library',
         'Project',
+        'Browser',
+        'RecentPages',
         'Settings',
         'CollectedData',
       ],
@@ -112,6 +115,11 @@ export const EVENT_REGISTRY = {
   project_deleted: { sourceType: SOURCE_TYPE },
   library_searched: {},
   notes_shared: { sourceType: SOURCE_TYPE, isWholeProject: BOOLEAN },
+  address_entered: { isSearch: BOOLEAN },
+  page_failed: { cause: { kind: 'enum', values: PAGE_FAILURES } },
+  page_captured: { mediaKind: MEDIA_KIND, hasAnswered: BOOLEAN },
+  page_position_restored: { isSuccessful: BOOLEAN },
+  recent_pages_removed: { isWholeList: BOOLEAN },
 } as const satisfies Record<string, Record<string, PropertySpec>>
 
 type Registry = typeof EVENT_REGISTRY

@@ -77,7 +77,7 @@ export function MiniPlayer(): ReactNode {
           background="accent"
           label={t('common.snap')}
           disabled={!isReady}
-          onPress={() => snapPanel.createSnap(playback.captureMoment)}
+          onPress={() => snapPanel.createSnap(playback)}
         />
       </SnapPulse>
       {media.durationSec !== null && (

@@ -7,7 +7,10 @@ import type {
 } from '@/features/audioFocus/AudioFocus'
 import type { SkipStepSec } from '@/features/prefs/prefs'
 import type { CoreDependencies } from '@/features/runtime/runtime'
-import type { CapturedMoment } from '@/features/snaps/SnapPanelController'
+import type {
+  CapturedMoment,
+  SnapTarget,
+} from '@/features/snaps/SnapPanelController'
 import { t } from '@/i18n'
 import type {
   LoadedMedia,
@@ -31,7 +34,7 @@ const POSITION_SAVE_INTERVAL_SEC = 5
 const MAX_INTERRUPTION_DELAY_MS = 1000
 
 /** Controls the app's one media player, which `PlaybackHost` renders from `store`. */
-export class PlaybackController {
+export class PlaybackController implements SnapTarget {
   readonly store = createStore<PlaybackState>(() => ({
     ...CLOSED_STATE,
     loadId: 0,
@@ -62,6 +65,10 @@ export class PlaybackController {
 
   private get state(): PlaybackState {
     return this.store.getState()
+  }
+
+  get isPlaying(): boolean {
+    return isPlayRequested(this.store.getState())
   }
 
   /** Plays `source` from `startSec`, or else from where its project was left. */
@@ -115,7 +122,7 @@ export class PlaybackController {
   }
 
   togglePlaying(): void {
-    if (isPlayRequested(this.state)) this.pause()
+    if (this.isPlaying) this.pause()
     else void this.play()
   }
 
@@ -147,7 +154,7 @@ export class PlaybackController {
       this.store.setState({ media: { ...media, title } })
   }
 
-  readonly captureMoment = async (): Promise<CapturedMoment> => {
+  async captureMoment(): Promise<CapturedMoment> {
     const { media } = this.state
     if (!media) throw new Error('captureMoment requires open media')
     return {
@@ -193,7 +200,7 @@ export class PlaybackController {
 
   private handleFocusLoss(reason: FocusLossReason): void {
     const wasPlaying =
-      isPlayRequested(this.state) ||
+      this.isPlaying ||
       Date.now() - this.remotePauseTimeMs < MAX_INTERRUPTION_DELAY_MS
     if (!wasPlaying) return
     this.pause()
@@ -213,7 +220,7 @@ export class PlaybackController {
   }
 
   private handleRemotePause(): void {
-    if (isPlayRequested(this.state)) this.remotePauseTimeMs = Date.now()
+    if (this.isPlaying) this.remotePauseTimeMs = Date.now()
     this.pause()
   }
 
@@ -276,7 +283,7 @@ export class PlaybackController {
     this.store.setState({
       loadStatus: 'failed',
       failure,
-      transport: isPlayRequested(this.state) ? 'interrupted' : 'paused',
+      transport: this.isPlaying ? 'interrupted' : 'paused',
       isBuffering: false,
     })
     void this.audioFocus.release('media')

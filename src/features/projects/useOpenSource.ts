@@ -20,6 +20,12 @@ export function useOpenSource(): (
   const handleStorageError = useStorageErrorHandler()
 
   return async (source, { startSec, closesScreen } = {}) => {
+    if (source.sourceType === 'web') {
+      const params = { url: source.sourceUrl ?? source.sourceKey, startSec }
+      return closesScreen
+        ? navigation.popTo('Browser', params)
+        : navigation.navigate('Browser', params)
+    }
     try {
       await playback.open(source, startSec)
       if (closesScreen) navigation.popTo('Player')

@@ -1,15 +1,21 @@
 import { createTestRuntime } from '../../../test/createTestRuntime'
 import { flushPromises } from '../../../test/diagnostics'
-import { buildProject, readSnaps } from '../../../test/factories'
+import {
+  buildProject,
+  buildSnapTarget,
+  readSnaps,
+} from '../../../test/factories'
 
 /** Opens a snap at 1:23 with the stored text "idea". */
 async function openSnap() {
   const { device, snapPanel, diagnostics, voiceRecorder } =
     await createTestRuntime()
-  await snapPanel.createSnap(async () => ({
-    project: buildProject(),
-    positionSec: 83,
-  }))
+  await snapPanel.createSnap(
+    buildSnapTarget({
+      project: buildProject(),
+      positionSec: 83,
+    })
+  )
   const editor = snapPanel.store.getState().editor!
   editor.setText('idea')
   await editor.writeNote()

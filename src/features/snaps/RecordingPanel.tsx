@@ -22,7 +22,7 @@ type RecordingPanelProps = {
 
 export function RecordingPanel({ children }: RecordingPanelProps): ReactNode {
   const { snapPanel } = useRuntime()
-  const editor = useStore(snapPanel.store, (state) => state.editor)
+  const { editor, target } = useStore(snapPanel.store)
   const [unguardedSnapId, setUnguardedSnapId] = useState<string>()
   const isGuarded = editor !== null && editor.snap.id !== unguardedSnapId
 
@@ -62,7 +62,7 @@ export function RecordingPanel({ children }: RecordingPanelProps): ReactNode {
       >
         {editor && (
           <SheetBody key={editor.snap.id} footer={footer}>
-            <RecordingPanelHeader editor={editor} />
+            <RecordingPanelHeader editor={editor} target={target} />
             <SaveFailureNotice editor={editor} />
             <VoiceNoteEditor
               editor={editor}

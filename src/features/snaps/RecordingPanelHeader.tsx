@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react'
+import { useSyncExternalStore, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 import { Icon } from '@/components/Icon'
@@ -6,20 +6,23 @@ import { IconButton } from '@/components/IconButton'
 import { PlayPauseButton } from '@/components/PlayPauseButton'
 import { spacing } from '@/components/theme'
 import { ThemedText } from '@/components/ThemedText'
-import { usePlaybackState } from '@/features/playback/hooks'
-import { isPlayRequested } from '@/features/playback/playbackState'
 import { useRuntime } from '@/features/runtime/RuntimeContext'
 import { t } from '@/i18n'
 import { formatTime } from '@/utils/formatTime'
 import type { SnapEditor } from './SnapEditor'
+import type { SnapTarget } from './SnapPanelController'
 
-type RecordingPanelHeaderProps = { editor: SnapEditor }
+type RecordingPanelHeaderProps = { editor: SnapEditor; target: SnapTarget }
 
 export function RecordingPanelHeader({
   editor,
+  target,
 }: RecordingPanelHeaderProps): ReactNode {
-  const { playback, snapPanel } = useRuntime()
-  const isPlaying = usePlaybackState(isPlayRequested)
+  const { snapPanel } = useRuntime()
+  const isPlaying = useSyncExternalStore(
+    target.store.subscribe,
+    () => target.isPlaying
+  )
   const saveStatus = useStore(editor.store, ({ storedNote, failure }) => {
     if (failure) return 'notSaved'
     return storedNote ? 'saved' : 'saving'
@@ -51,7 +54,7 @@ export function RecordingPanelHeader({
         isPlaying={isPlaying}
         iconSize={18}
         background="surfaceRaised"
-        onPress={() => playback.togglePlaying()}
+        onPress={() => target.togglePlaying()}
       />
       <IconButton
         icon="x"

@@ -1,7 +1,11 @@
 import fc from 'fast-check'
 import { repairStorage } from '@/features/runtime/repairStorage'
 import { createTestRuntime } from '../../../test/createTestRuntime'
-import { buildProject, readSnaps } from '../../../test/factories'
+import {
+  buildProject,
+  buildSnapTarget,
+  readSnaps,
+} from '../../../test/factories'
 import type { SnapEditor } from './SnapEditor'
 
 type TestRuntime = Awaited<ReturnType<typeof createTestRuntime>>
@@ -102,10 +106,12 @@ async function runScenario(steps: Step[], outcomes: CallOutcome[]) {
   )
 
   for (const { actionName, waitMs, audioSec } of steps) {
-    void runtime.snapPanel.createSnap(async () => ({
-      project: buildProject(),
-      positionSec: 83,
-    }))
+    void runtime.snapPanel.createSnap(
+      buildSnapTarget({
+        project: buildProject(),
+        positionSec: 83,
+      })
+    )
     await jest.advanceTimersByTimeAsync(0)
     void ACTIONS[actionName](runtime)
     await jest.advanceTimersByTimeAsync(waitMs)

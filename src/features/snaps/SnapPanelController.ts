@@ -9,10 +9,23 @@ import { SnapEditor } from './SnapEditor'
 
 export type CapturedMoment = { project: ProjectInput; positionSec: number }
 
+/** What SNAP captures and the panel's play button controls: the app's player, or a page's media. */
+export interface SnapTarget {
+  /** Notifies its subscribers when `isPlaying` changes. */
+  readonly store: { subscribe(listener: () => void): () => void }
+  readonly isPlaying: boolean
+  togglePlaying(): void
+  captureMoment(): Promise<CapturedMoment>
+}
+
+type SnapPanelState =
+  { editor: null; target: null } | { editor: SnapEditor; target: SnapTarget }
+
 /** Creates snaps and holds the one that the Recording panel shows. */
 export class SnapPanelController {
-  readonly store = createStore<{ editor: SnapEditor | null }>(() => ({
+  readonly store = createStore<SnapPanelState>(() => ({
     editor: null,
+    target: null,
   }))
   /** True while the panel opens or closes. A second tap in that time does nothing. */
   private isBusy = false
@@ -23,23 +36,24 @@ export class SnapPanelController {
   ) {}
 
   /** Opens the panel at the captured second, without waiting for the write. */
-  async createSnap(
-    captureMoment: () => Promise<CapturedMoment>
-  ): Promise<void> {
+  async createSnap(target: SnapTarget): Promise<void> {
     if (this.isBusy || this.store.getState().editor) return
     this.isBusy = true
     this.core.services.triggerHaptic()
-    const { project, positionSec } = await captureMoment().finally(() => {
-      this.isBusy = false
-    })
+    const { project, positionSec } = await target
+      .captureMoment()
+      .finally(() => {
+        this.isBusy = false
+      })
 
+    const isPage = project.sourceType === 'web'
     const snap = {
       id: createId(),
       timeSec: Math.floor(positionSec),
       text: '',
       voiceNote: null,
-      pageUrl: null,
-      pageTitle: null,
+      pageUrl: isPage ? project.sourceUrl : null,
+      pageTitle: isPage ? project.title : null,
       createdAt: new Date().toISOString(),
     }
     const editor = new SnapEditor(this.core, this.voiceRecorder, {
@@ -47,7 +61,7 @@ export class SnapPanelController {
       project,
       isStored: false,
     })
-    this.store.setState({ editor })
+    this.store.setState({ editor, target })
     await editor.writeNote()
   }
 
@@ -74,7 +88,17 @@ export class SnapPanelController {
   }
 
   discard(): Promise<void> {
-    return this.closeAfter((editor) => editor.deleteSnap())
+    const { repository, diagnostics } = this.core
+    return this.closeAfter(async (editor) => {
+      const isDeleted = await editor.deleteSnap()
+      // Only a snap creates a web project, so discarding the first one must not leave the project behind.
+      if (isDeleted && editor.project.sourceType === 'web') {
+        await repository.projects
+          .deleteIfEmpty(editor.project)
+          .catch(diagnostics.recordError)
+      }
+      return isDeleted
+    })
   }
 
   /** Closes the panel when `operation` resolves with true. */
@@ -87,7 +111,7 @@ export class SnapPanelController {
     const canClose = await operation(editor)
     this.isBusy = false
     if (!canClose) return
-    this.store.setState({ editor: null })
+    this.store.setState({ editor: null, target: null })
     this.recordOutcome(editor)
   }
 

@@ -29,6 +29,8 @@ type TimelineRowProps = {
   maxTimeSec: number
   isActive: boolean
   actions: TimelineActions
+  /** Shown below the row, inside its highlight. */
+  children?: ReactNode
 }
 
 export const TimelineRow = memo(function TimelineRow({
@@ -36,6 +38,7 @@ export const TimelineRow = memo(function TimelineRow({
   maxTimeSec,
   isActive,
   actions: { onPress, secondary },
+  children,
 }: TimelineRowProps): ReactNode {
   const preview = truncateText(entry.textPrefix, PREVIEW_LENGTH)
   const hasVoiceNote = entry.audioPath !== null
@@ -44,53 +47,55 @@ export const TimelineRow = memo(function TimelineRow({
   if (preview && hasVoiceNote) labelParts.push(t('note.voiceNote'))
 
   return (
-    <View style={[styles.row, isActive && styles.activeRow]}>
-      <Touchable
-        label={labelParts.join(', ')}
-        aria-selected={isActive}
-        accessibilityActions={[{ name: 'secondary', label: secondary.label }]}
-        onAccessibilityAction={() => secondary.onPress(entry)}
-        onPress={() => onPress(entry)}
-        onLongPress={() => secondary.onPress(entry)}
-        style={styles.content}
-      >
-        <TimeChip
-          timeSec={entry.timeSec}
-          maxTimeSec={maxTimeSec}
-          isActive={isActive}
-        />
-        <ThemedText
-          variant="row"
-          color={preview ? 'foreground' : 'foregroundSubtle'}
-          style={styles.preview}
+    <View style={[styles.container, isActive && styles.activeContainer]}>
+      <View style={styles.row}>
+        <Touchable
+          label={labelParts.join(', ')}
+          aria-selected={isActive}
+          accessibilityActions={[{ name: 'secondary', label: secondary.label }]}
+          onAccessibilityAction={() => secondary.onPress(entry)}
+          onPress={() => onPress(entry)}
+          onLongPress={() => secondary.onPress(entry)}
+          style={styles.content}
         >
-          {preview || placeholder}
-        </ThemedText>
-        {hasVoiceNote && (
-          <View testID="mic-icon">
-            <Icon name="mic" size={18} color="foregroundMuted" />
-          </View>
-        )}
-      </Touchable>
-      <IconButton
-        icon={secondary.icon}
-        iconSize={18}
-        color="foregroundSubtle"
-        label={secondary.label}
-        onPress={() => secondary.onPress(entry)}
-      />
+          <TimeChip
+            timeSec={entry.timeSec}
+            maxTimeSec={maxTimeSec}
+            isActive={isActive}
+          />
+          <ThemedText
+            variant="row"
+            color={preview ? 'foreground' : 'foregroundSubtle'}
+            style={styles.preview}
+          >
+            {preview || placeholder}
+          </ThemedText>
+          {hasVoiceNote && (
+            <View testID="mic-icon">
+              <Icon name="mic" size={18} color="foregroundMuted" />
+            </View>
+          )}
+        </Touchable>
+        <IconButton
+          icon={secondary.icon}
+          iconSize={18}
+          color="foregroundSubtle"
+          label={secondary.label}
+          onPress={() => secondary.onPress(entry)}
+        />
+      </View>
+      {children}
     </View>
   )
 })
 
 const styles = StyleSheet.create({
+  container: { marginHorizontal: spacing.sm, borderRadius: radii.card },
   row: {
-    marginHorizontal: spacing.sm,
-    borderRadius: radii.card,
     flexDirection: 'row',
     alignItems: 'center',
   },
-  activeRow: { backgroundColor: colors.surface },
+  activeContainer: { backgroundColor: colors.highlight },
   content: {
     flex: 1,
     minHeight: 58,

@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex'
 import type { SqlDatabase, SqlValue } from '../storage'
 
 /** The kind of data that a write changed. Positions are separate because playback writes them every few seconds. */
-export type ChangeTopic = 'projects' | 'positions' | 'snaps'
+export type ChangeTopic = 'projects' | 'positions' | 'snaps' | 'recentPages'
 export type ChangeListener = (topics: ChangeTopic[]) => void
 
 export type Execute = SqlDatabase['execute']

@@ -27,6 +27,8 @@ export interface ProjectRepository {
   rename(id: string, title: string): Promise<void>
   /** Deletes the project, its snaps and its imported file's row. Resolves with the paths that no row references any more. */
   deleteById(id: string): Promise<string[]>
+  /** Deletes the project of `source` unless it has a snap or a title that the user chose. */
+  deleteIfEmpty(source: SourceId): Promise<void>
 }
 
 const PROJECT_COLUMNS = `id, sourceType, sourceKey, sourceUrl, title, mediaKind,
@@ -124,6 +126,14 @@ export function createProjectRepository(
         ['projects'],
         'UPDATE projects SET title = ?, searchTitle = ?, hasCustomTitle = 1 WHERE id = ?',
         [title, normalizeSearchText(title), id]
+      ),
+
+    deleteIfEmpty: ({ sourceKey, sourceType }) =>
+      connection.runStatement(
+        ['projects'],
+        `DELETE FROM projects WHERE sourceKey = ? AND sourceType = ? AND NOT hasCustomTitle
+         AND NOT EXISTS (SELECT * FROM snaps WHERE projectId = projects.id)`,
+        [sourceKey, sourceType]
       ),
 
     deleteById: (id) =>

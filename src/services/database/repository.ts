@@ -6,12 +6,17 @@ import {
 } from './importedFiles'
 import { migrateDatabase } from './migrations'
 import { createProjectRepository, type ProjectRepository } from './projects'
+import {
+  createRecentPageRepository,
+  type RecentPageRepository,
+} from './recentPages'
 import { createSnapRepository, type SnapRepository } from './snaps'
 
 export interface Repository {
   projects: ProjectRepository
   snaps: SnapRepository
   importedFiles: ImportedFileRepository
+  recentPages: RecentPageRepository
   /** `listener` is called after each committed write. */
   addChangeListener(listener: ChangeListener): void
 }
@@ -34,6 +39,7 @@ export async function openRepository(
     projects: createProjectRepository(connection),
     snaps: createSnapRepository(connection),
     importedFiles: createImportedFileRepository(connection),
+    recentPages: createRecentPageRepository(connection),
     addChangeListener: (listener) => connection.addChangeListener(listener),
   }
 }

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react'
 import { Keyboard, StyleSheet, View } from 'react-native'
 import { useSafeAreaFrame } from 'react-native-safe-area-context'
+import { Button } from '@/components/Button'
 import { IconButton } from '@/components/IconButton'
 import { TextField } from '@/components/TextField'
 import { colors, spacing } from '@/components/theme'
@@ -14,10 +15,11 @@ import { useOpenSource } from '@/features/projects/useOpenSource'
 import { useRuntime } from '@/features/runtime/RuntimeContext'
 import { useStorageErrorHandler } from '@/features/runtime/useStorageErrorHandler'
 import { t } from '@/i18n'
+import type { AppNavigation } from '@/navigation/routes'
 
 export function LinkForm(): ReactNode {
   const runtime = useRuntime()
-  const navigation = useNavigation()
+  const navigation = useNavigation<AppNavigation>()
   const openSource = useOpenSource()
   const handleStorageError = useStorageErrorHandler()
   const isNarrow = useSafeAreaFrame().width < 360
@@ -72,6 +74,15 @@ export function LinkForm(): ReactNode {
     clearLoadedLink()
   }
 
+  function openInBrowser(url: string): void {
+    Keyboard.dismiss()
+    changeInput('')
+    navigation.navigate('Browser', { url })
+  }
+
+  const pageUrl =
+    resolution?.failure === 'webPage' ? resolution.link?.address : undefined
+
   return (
     <View style={styles.form}>
       <TextField
@@ -83,7 +94,7 @@ export function LinkForm(): ReactNode {
         autoCapitalize="none"
         autoCorrect={false}
         value={input}
-        isInvalid={resolution !== undefined}
+        isInvalid={resolution !== undefined && pageUrl === undefined}
         onChangeText={changeInput}
         onSubmitEditing={submitLink}
         containerStyle={styles.field}
@@ -103,11 +114,19 @@ export function LinkForm(): ReactNode {
         <ThemedText
           role="alert"
           variant="detail"
-          color="danger"
+          color={pageUrl === undefined ? 'danger' : 'foregroundMuted'}
           style={styles.failure}
         >
           {t(`home.linkFailures.${resolution.failure}`)}
         </ThemedText>
+      )}
+      {pageUrl !== undefined && (
+        <Button
+          variant="secondary"
+          icon="globe"
+          label={t('common.openInBrowser')}
+          onPress={() => openInBrowser(pageUrl)}
+        />
       )}
     </View>
   )

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Icon, type IconName } from '@/components/Icon'
@@ -7,9 +8,11 @@ import { Touchable } from '@/components/Touchable'
 import { useOpenSource } from '@/features/projects/useOpenSource'
 import { useRuntime } from '@/features/runtime/RuntimeContext'
 import { t } from '@/i18n'
+import type { AppNavigation } from '@/navigation/routes'
 
 export function SourceTiles(): ReactNode {
   const { imports } = useRuntime()
+  const navigation = useNavigation<AppNavigation>()
   const openSource = useOpenSource()
 
   async function importFile(): Promise<void> {
@@ -24,6 +27,12 @@ export function SourceTiles(): ReactNode {
         label={t('home.importFile')}
         hint={t('home.importFileHint')}
         onPress={importFile}
+      />
+      <SourceTile
+        icon="globe"
+        label={t('home.openBrowser')}
+        hint={t('home.openBrowserHint')}
+        onPress={() => navigation.navigate('Browser')}
       />
     </View>
   )

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native'
 import type { ReactNode } from 'react'
 import { ScrollView, StyleSheet } from 'react-native'
 import { Button } from '@/components/Button'
@@ -10,6 +11,7 @@ import type { PlaybackFailure } from '@/features/playback/hooks'
 import { useRuntime } from '@/features/runtime/RuntimeContext'
 import { useFileSizeBytes } from '@/features/runtime/useFileSizeBytes'
 import { t } from '@/i18n'
+import type { AppNavigation } from '@/navigation/routes'
 import type { ProjectInput } from '@/types/models'
 import { getDisplayUrl } from '@/utils/url'
 
@@ -46,6 +48,7 @@ function useFailureDescription({ media, failure }: MediaFailureProps): {
 /** Fills the screen, for a link that has no project. */
 export function MediaFailureState(props: MediaFailureProps): ReactNode {
   const { playback } = useRuntime()
+  const navigation = useNavigation<AppNavigation>()
   const { sourceUrl } = props.media
   return (
     <EmptyState
@@ -54,6 +57,13 @@ export function MediaFailureState(props: MediaFailureProps): ReactNode {
     >
       {props.failure !== 'offline' && (
         <Button label={t('common.retry')} onPress={() => playback.reload()} />
+      )}
+      {props.failure !== 'offline' && sourceUrl !== null && (
+        <Button
+          variant="secondary"
+          label={t('common.openInBrowser')}
+          onPress={() => navigation.replace('Browser', { url: sourceUrl })}
+        />
       )}
     </EmptyState>
   )

@@ -19,7 +19,7 @@ export function SnapButton(): ReactNode {
       <Touchable
         label={t('common.snap')}
         disabled={!isReady}
-        onPress={() => snapPanel.createSnap(playback.captureMoment)}
+        onPress={() => snapPanel.createSnap(playback)}
         style={[styles.button, !isReady && styles.disabledButton]}
       >
         <Icon name="bookmark-plus" size={22} color={color} />

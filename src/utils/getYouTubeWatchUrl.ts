@@ -1,7 +1,6 @@
 import type { URL } from 'react-native-url-polyfill'
 
-/** Returns null unless `url` is the page of one YouTube video. */
-export function getYouTubeVideoId({
+function getYouTubeVideoId({
   hostname,
   pathname,
   searchParams,
@@ -11,4 +10,10 @@ export function getYouTubeVideoId({
   if (pathname === '/watch')
     return /^[\w-]+/.exec(searchParams.get('v') ?? '')?.[0] ?? null
   return /^\/(?:shorts|live)\/([\w-]+)/.exec(pathname)?.[1] ?? null
+}
+
+/** Returns the canonical URL of a YouTube video's page, or null for any other `url`. */
+export function getYouTubeWatchUrl(url: URL): string | null {
+  const videoId = getYouTubeVideoId(url)
+  return videoId && `https://www.youtube.com/watch?v=${videoId}`
 }

@@ -1,0 +1,179 @@
+import { createStore } from 'zustand'
+import type { CoreDependencies } from '@/features/runtime/runtime'
+import type { PageFailure, PageState, WebViewEvents } from '@/services/webView'
+import { getPageTitle } from './getPageTitle'
+import { getWebSourceKey } from './getWebSourceKey'
+import { PageBridge } from './PageBridge'
+import { PageMedia } from './PageMedia'
+import { PositionRestorer } from './PositionRestorer'
+
+/** A single-page app sets its title some time after `pushState`, and no event reports that. */
+const TITLE_POLL_DELAYS_MS = [300, 2000, 6000]
+const TITLE_TIMEOUT_MS = 3000
+
+type BrowserState = {
+  /** The web view to mount. Null shows the start page, and a new `id` remounts it. */
+  view: { id: number; initialUrl: string } | null
+  /** The URL in the address bar: the page's, or the one that is loading or has failed. */
+  address: string | null
+  /** Null until the web view shows a page. */
+  page: PageState | null
+  loadFraction: number
+  failure: PageFailure | null
+  /** The last page that loaded. A failure unmounts the web view and its history, so Back reloads this one. */
+  lastLoadedUrl: string | null
+}
+
+function getFragment(url: string): string {
+  return url.split('#')[1] ?? ''
+}
+
+/** The navigation state of one Browser screen. */
+export class BrowserController {
+  readonly store = createStore<BrowserState>(() => ({
+    view: null,
+    address: null,
+    page: null,
+    loadFraction: 1,
+    failure: null,
+    lastLoadedUrl: null,
+  }))
+  readonly bridge = new PageBridge()
+  readonly media: PageMedia
+  private readonly restorer: PositionRestorer
+  private titleTimers: ReturnType<typeof setTimeout>[] = []
+
+  readonly viewEvents: WebViewEvents = {
+    onPageChange: (page) => this.handlePageChange(page),
+    onLoadProgress: (loadFraction) => this.store.setState({ loadFraction }),
+    onLoad: () => this.restorer.seekToTarget(),
+    onFailure: (failure, url) => this.handleFailure(failure, url),
+    onMessage: (data) => this.bridge.handleMessage(data),
+  }
+
+  constructor(private readonly core: CoreDependencies) {
+    this.restorer = new PositionRestorer(this.bridge, core.diagnostics)
+    this.media = new PageMedia(
+      this.bridge,
+      core.diagnostics,
+      () => this.state.page
+    )
+  }
+
+  private get state(): BrowserState {
+    return this.store.getState()
+  }
+
+  get canGoBack(): boolean {
+    const { page, address, lastLoadedUrl } = this.state
+    return page
+      ? page.canGoBack
+      : lastLoadedUrl !== null && lastLoadedUrl !== address
+  }
+
+  goBack(): void {
+    const { page, lastLoadedUrl } = this.state
+    if (page) this.bridge.view?.goBack()
+    else if (lastLoadedUrl !== null) this.openUrl(lastLoadedUrl)
+  }
+
+  /** Loads `url`, then seeks its media to `startSec`. */
+  openUrl(url: string, startSec?: number): void {
+    this.restorer.cancel()
+    if (startSec !== undefined) this.restorer.setTarget(startSec)
+    this.store.setState({ address: url, loadFraction: 0, failure: null })
+
+    // A restore needs a new document, and a URL that differs only by its fragment would load none.
+    const { view, page } = this.state
+    if (page && startSec === undefined) this.bridge.view?.loadUrl(url)
+    else
+      this.store.setState({
+        view: { id: (view?.id ?? 0) + 1, initialUrl: url },
+        page: null,
+      })
+  }
+
+  /** Seeks within the current page, or else loads `pageUrl` first. */
+  seekToMoment(pageUrl: string, timeSec: number): void {
+    const url = this.state.page?.url
+    const isCurrentPage =
+      url !== undefined &&
+      getWebSourceKey(url) === getWebSourceKey(pageUrl) &&
+      getFragment(url) === getFragment(pageUrl)
+    if (!isCurrentPage) return this.openUrl(pageUrl, timeSec)
+
+    this.restorer.setTarget(timeSec)
+    this.restorer.handlePageChange(url)
+    void this.restorer.seekToTarget()
+  }
+
+  reload(): void {
+    const { page, address } = this.state
+    if (page) this.bridge.view?.reload()
+    else if (address !== null) this.openUrl(address, this.restorer.pendingSec)
+  }
+
+  /** Cancels every timer and request. */
+  dispose(): void {
+    this.restorer.cancel()
+    this.titleTimers.forEach(clearTimeout)
+    this.bridge.cancelRequests()
+  }
+
+  private handlePageChange(reportedPage: PageState): void {
+    const { url } = reportedPage
+    const previousPage = this.state.page
+    const isNewUrl = url !== previousPage?.url
+    const isStaleTitle = isNewUrl && reportedPage.title === previousPage?.title
+    const page = {
+      ...reportedPage,
+      title: getPageTitle(isStaleTitle ? '' : reportedPage.title, url),
+    }
+
+    this.restorer.handlePageChange(url)
+    if (!isNewUrl) {
+      this.store.setState({
+        address: url,
+        page: { ...page, title: previousPage.title },
+      })
+      return this.updateTitle(url, reportedPage.title)
+    }
+
+    this.store.setState({ address: url, lastLoadedUrl: url, page })
+    this.core.repository.recentPages
+      .recordVisit(page)
+      .catch(this.core.diagnostics.recordError)
+    this.titleTimers.forEach(clearTimeout)
+    this.titleTimers = TITLE_POLL_DELAYS_MS.map((delayMs) =>
+      setTimeout(
+        async () =>
+          this.updateTitle(url, await this.bridge.readTitle(TITLE_TIMEOUT_MS)),
+        delayMs
+      )
+    )
+  }
+
+  private updateTitle(url: string, reportedTitle: string | null): void {
+    const { page } = this.state
+    if (page?.url !== url || !reportedTitle) return
+    const title = getPageTitle(reportedTitle, url)
+    if (title === page.title) return
+    this.store.setState({ page: { ...page, title } })
+    this.core.repository.recentPages
+      .updateTitle({ url, title })
+      .catch(this.core.diagnostics.recordError)
+  }
+
+  private handleFailure(failure: PageFailure, url: string | null): void {
+    this.core.diagnostics.track('page_failed', { cause: failure })
+    // The restore waits for the retry, and its current attempt must not report a failure.
+    const { pendingSec } = this.restorer
+    if (pendingSec !== undefined) this.restorer.setTarget(pendingSec)
+    this.store.setState({
+      failure,
+      page: null,
+      loadFraction: 1,
+      address: url ?? this.state.address,
+    })
+  }
+}

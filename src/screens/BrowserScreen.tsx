@@ -1,0 +1,81 @@
+import { useIsFocused } from '@react-navigation/native'
+import { useLayoutEffect, useState, type ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { useStore } from 'zustand'
+import { BottomSheet } from '@/components/BottomSheet'
+import { Screen } from '@/components/Screen'
+import { SheetBackground } from '@/components/SheetBackground'
+import { useBackHandler } from '@/components/useBackHandler'
+import { useIsLandscape } from '@/components/useIsLandscape'
+import { getWebSourceKey } from '@/features/browser/getWebSourceKey'
+import { useBrowser } from '@/features/browser/useBrowser'
+import { useTimeline } from '@/features/snaps/queries'
+import type { ScreenProps } from '@/navigation/routes'
+import { AddressBar } from './browser/components/AddressBar'
+import { BrowserToolbar } from './browser/components/BrowserToolbar'
+import { FloatingSnapButton } from './browser/components/FloatingSnapButton'
+import { NotesDrawer } from './browser/components/NotesDrawer'
+import { PageArea } from './browser/components/PageArea'
+
+export function BrowserScreen({
+  route: { params },
+}: ScreenProps<'Browser'>): ReactNode {
+  const browser = useBrowser()
+  const isLandscape = useIsLandscape()
+  const address = useStore(browser.store, (state) => state.address)
+  const hasPage = useStore(browser.store, (state) => state.page !== null)
+  const canGoBack = useStore(browser.store, () => browser.canGoBack)
+  const [isDrawerOpen, setIsDrawerOpen] = useState(false)
+  const timelineQuery = useTimeline({
+    sourceType: 'web',
+    sourceKey: address === null ? '' : getWebSourceKey(address),
+  })
+
+  // Each navigation to this screen passes a new `params` object, also for the same URL.
+  useLayoutEffect(() => {
+    if (params) browser.openUrl(params.url, params.startSec)
+  }, [browser, params])
+
+  useBackHandler(useIsFocused() && canGoBack && !isDrawerOpen, () =>
+    browser.goBack()
+  )
+
+  const toolbar = address !== null && (
+    <BrowserToolbar
+      browser={browser}
+      snapCount={timelineQuery.data?.length ?? 0}
+      onOpenNotes={() => setIsDrawerOpen(true)}
+    />
+  )
+
+  return (
+    <>
+      <SheetBackground isCovered={isDrawerOpen}>
+        <Screen isFullWidth>
+          <AddressBar browser={browser}>{isLandscape && toolbar}</AddressBar>
+          <View style={styles.pageArea}>
+            <PageArea browser={browser} />
+            {hasPage && <FloatingSnapButton media={browser.media} />}
+          </View>
+          {!isLandscape && toolbar}
+        </Screen>
+      </SheetBackground>
+      <BottomSheet
+        hasClearBackdrop
+        onRequestClose={() => setIsDrawerOpen(false)}
+      >
+        {isDrawerOpen && (
+          <NotesDrawer
+            browser={browser}
+            query={timelineQuery}
+            onClose={() => setIsDrawerOpen(false)}
+          />
+        )}
+      </BottomSheet>
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  pageArea: { flex: 1 },
+})

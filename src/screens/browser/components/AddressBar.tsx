@@ -1,0 +1,132 @@
+import { useNavigation } from '@react-navigation/native'
+import { useState, type ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { useStore } from 'zustand'
+import type { IconName } from '@/components/Icon'
+import { IconButton } from '@/components/IconButton'
+import { ProgressBar } from '@/components/ProgressBar'
+import { TextField } from '@/components/TextField'
+import { colors, radii, spacing } from '@/components/theme'
+import { ThemedText } from '@/components/ThemedText'
+import type { BrowserController } from '@/features/browser/BrowserController'
+import { resolveAddressInput } from '@/features/browser/resolveAddressInput'
+import { useRuntime } from '@/features/runtime/RuntimeContext'
+import { t } from '@/i18n'
+import type { AppNavigation } from '@/navigation/routes'
+import { getDisplayHost } from '@/utils/url'
+
+const MIN_VISIBLE_FRACTION = 0.08
+
+function getIconName(address: string | null): IconName {
+  if (address === null) return 'search'
+  return address.startsWith('https:') ? 'lock' : 'globe'
+}
+
+type AddressBarProps = { browser: BrowserController; children: ReactNode }
+
+export function AddressBar({ browser, children }: AddressBarProps): ReactNode {
+  const { diagnostics } = useRuntime()
+  const navigation = useNavigation<AppNavigation>()
+  const { address, loadFraction } = useStore(browser.store)
+  /** Null while the field is not being edited. */
+  const [input, setInput] = useState<string | null>(null)
+  const visibleAddress = input === null ? address : null
+
+  function submitInput(): void {
+    const target = resolveAddressInput(input ?? '')
+    setInput(null)
+    if (!target) return
+    diagnostics.track('address_entered', { isSearch: target.isSearch })
+    browser.openUrl(target.url)
+  }
+
+  // The host covers the field instead of replacing its value, so focusing still selects the whole URL.
+  const pageSummary = visibleAddress !== null && (
+    <>
+      <View aria-hidden style={styles.host}>
+        <ThemedText isCompact numberOfLines={1} ellipsizeMode="head">
+          {getDisplayHost(visibleAddress)}
+        </ThemedText>
+      </View>
+      <IconButton
+        icon="rotate-cw"
+        iconSize={18}
+        color="foregroundMuted"
+        label={t('browser.reload')}
+        onPress={() => browser.reload()}
+      />
+    </>
+  )
+
+  return (
+    <View style={styles.bar}>
+      <IconButton
+        icon="x"
+        label={t('common.close')}
+        onPress={() => navigation.isFocused() && navigation.goBack()}
+      />
+      <TextField
+        icon={getIconName(visibleAddress)}
+        label={t('browser.address')}
+        placeholder={t('browser.addressPlaceholder')}
+        keyboardType="web-search"
+        enterKeyHint="go"
+        autoCapitalize="none"
+        autoCorrect={false}
+        selectTextOnFocus
+        value={input ?? address ?? ''}
+        onFocus={() => setInput(address ?? '')}
+        onBlur={() => setInput(null)}
+        onChangeText={setInput}
+        onSubmitEditing={submitInput}
+        accessory={pageSummary}
+        containerStyle={[styles.field, !pageSummary && styles.editedField]}
+      />
+      <IconButton
+        icon="history"
+        label={t('recentPages.title')}
+        onPress={() => navigation.navigate('RecentPages')}
+      />
+      {children}
+      {loadFraction < 1 && (
+        <ProgressBar
+          accessible
+          role="progressbar"
+          aria-label={t('common.loading')}
+          fraction={Math.max(MIN_VISIBLE_FRACTION, loadFraction)}
+          style={styles.progress}
+        />
+      )}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
+  },
+  field: { flex: 1, borderRadius: radii.round },
+  editedField: { paddingRight: spacing.lg },
+  host: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: 42,
+    right: 44,
+    backgroundColor: colors.surface,
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
+  progress: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    height: 2,
+    backgroundColor: 'transparent',
+  },
+})

@@ -1,0 +1,76 @@
+import type { ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
+import { Button } from '@/components/Button'
+import { Notice } from '@/components/Notice'
+import { QueryFallback } from '@/components/QueryFallback'
+import { SheetBody } from '@/components/SheetBody'
+import { ThemedText } from '@/components/ThemedText'
+import { NoteTextField } from '@/features/snaps/NoteTextField'
+import { useSnapWithProject } from '@/features/snaps/queries'
+import { SaveFailureNotice } from '@/features/snaps/SaveFailureNotice'
+import { useIsNoteReadOnly } from '@/features/snaps/useIsNoteReadOnly'
+import { useSnapEditor } from '@/features/snaps/useSnapEditor'
+import { t } from '@/i18n'
+import type { Project, Snap } from '@/types/models'
+import { formatTime } from '@/utils/formatTime'
+
+type DrawerNoteEditorProps = { snapId: string; onDone: () => void }
+
+export function DrawerNoteEditor({
+  snapId,
+  onDone,
+}: DrawerNoteEditorProps): ReactNode {
+  const query = useSnapWithProject(snapId)
+  // A cached snap can predate the previous edit, and the editor would write its text back.
+  if (!query.data || !query.isFetchedAfterMount)
+    return <QueryFallback query={query} />
+  return <NoteForm {...query.data} onDone={onDone} />
+}
+
+type NoteFormProps = { snap: Snap; project: Project; onDone: () => void }
+
+function NoteForm({ snap, project, onDone }: NoteFormProps): ReactNode {
+  const editor = useSnapEditor(snap, project)
+  const isReadOnly = useIsNoteReadOnly(project.sourceType)
+
+  async function finishEditing(): Promise<void> {
+    if (await editor.save()) onDone()
+  }
+
+  return (
+    <SheetBody
+      title={t('browser.noteAt', { time: formatTime(snap.timeSec) })}
+      footer={
+        <Button
+          label={t('common.done')}
+          onPress={finishEditing}
+          style={styles.doneButton}
+        />
+      }
+    >
+      <SaveFailureNotice editor={editor} />
+      {isReadOnly ? (
+        <>
+          <Notice
+            tone="warning"
+            icon="wifi-off"
+            title={t('common.noConnection')}
+            message={t('note.readOnly')}
+          />
+          <ThemedText selectable>{snap.text || t('note.noText')}</ThemedText>
+        </>
+      ) : (
+        <NoteTextField
+          editor={editor}
+          height={130}
+          background="surfaceRaised"
+          showsSaveStatus
+        />
+      )}
+    </SheetBody>
+  )
+}
+
+const styles = StyleSheet.create({
+  doneButton: { flex: 1 },
+})

@@ -1,0 +1,174 @@
+import type { ReactNode } from 'react'
+import {
+  ActivityIndicator,
+  StyleSheet,
+  View,
+  type AccessibilityActionEvent,
+} from 'react-native'
+import {
+  GestureDetector,
+  useCompetingGestures,
+  usePanGesture,
+  useTapGesture,
+} from 'react-native-gesture-handler'
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated'
+import { scheduleOnRN } from 'react-native-worklets'
+import { useStore } from 'zustand'
+import { Icon } from '@/components/Icon'
+import { colors, radii, spacing } from '@/components/theme'
+import { ThemedText } from '@/components/ThemedText'
+import { useLayoutSize } from '@/components/useLayoutSize'
+import type { PageMedia } from '@/features/browser/PageMedia'
+import { useRuntime } from '@/features/runtime/RuntimeContext'
+import { SnapPulse } from '@/features/snaps/SnapPulse'
+import { t } from '@/i18n'
+import { clamp } from '@/utils/clamp'
+
+const BUTTON_SIZE = 72
+
+/** Fractions of the distance that the button can travel, so every value is fully on screen at any screen size. */
+type Position = { snapButtonX: number; snapButtonY: number }
+
+type FloatingSnapButtonProps = { media: PageMedia }
+
+export function FloatingSnapButton({
+  media,
+}: FloatingSnapButtonProps): ReactNode {
+  const { prefs, snapPanel, diagnostics } = useRuntime()
+  const isCapturing = useStore(media.store, (state) => state.isCapturing)
+  const { width, height, onLayout } = useLayoutSize()
+  const rangeX = Math.max(1, width - BUTTON_SIZE)
+  const rangeY = Math.max(1, height - BUTTON_SIZE)
+  const { snapButtonX, snapButtonY } = prefs.store.getState()
+  const position = useSharedValue<Position>({ snapButtonX, snapButtonY })
+  const dragStart = useSharedValue<Position>({ snapButtonX, snapButtonY })
+  const isPressed = useSharedValue(false)
+
+  function createSnap(): void {
+    void snapPanel.createSnap(media)
+  }
+
+  function savePosition(nextPosition: Position): void {
+    position.set(nextPosition)
+    prefs.update(nextPosition).catch(diagnostics.recordError)
+  }
+
+  function handleAccessibilityAction({
+    nativeEvent,
+  }: AccessibilityActionEvent): void {
+    if (nativeEvent.actionName === 'activate') return createSnap()
+    // Visits the four corners clockwise.
+    const current = position.get()
+    savePosition({
+      snapButtonX: 1 - Math.round(current.snapButtonY),
+      snapButtonY: Math.round(current.snapButtonX),
+    })
+  }
+
+  const dragGesture = usePanGesture({
+    testID: 'snap-drag',
+    onBegin: () => {
+      dragStart.set(position.get())
+      isPressed.set(true)
+    },
+    onUpdate: ({ translationX, translationY }) => {
+      position.set({
+        snapButtonX: clamp(
+          dragStart.get().snapButtonX + translationX / rangeX,
+          0,
+          1
+        ),
+        snapButtonY: clamp(
+          dragStart.get().snapButtonY + translationY / rangeY,
+          0,
+          1
+        ),
+      })
+    },
+    onDeactivate: () => {
+      scheduleOnRN(savePosition, position.get())
+    },
+    onFinalize: () => {
+      isPressed.set(false)
+    },
+  })
+  // A nested `Pressable` would also fire after a drag.
+  const tapGesture = useTapGesture({
+    testID: 'snap-tap',
+    maxDuration: 2000,
+    onActivate: () => {
+      scheduleOnRN(createSnap)
+    },
+  })
+  const gesture = useCompetingGestures(dragGesture, tapGesture)
+
+  const positionStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: position.get().snapButtonX * rangeX },
+      { translateY: position.get().snapButtonY * rangeY },
+      { scale: isPressed.get() ? 0.94 : 1 },
+    ],
+  }))
+
+  return (
+    <View
+      style={[styles.area, width === 0 && styles.unmeasuredArea]}
+      onLayout={onLayout}
+    >
+      <GestureDetector gesture={gesture}>
+        <Animated.View
+          accessible
+          role="button"
+          aria-label={t('common.snap')}
+          aria-busy={isCapturing}
+          accessibilityActions={[
+            { name: 'activate' },
+            { name: 'move', label: t('browser.moveButton') },
+          ]}
+          onAccessibilityAction={handleAccessibilityAction}
+          style={[styles.frame, positionStyle]}
+        >
+          <SnapPulse style={styles.button}>
+            {isCapturing ? (
+              <ActivityIndicator
+                color={colors.onAccent}
+                style={styles.indicator}
+              />
+            ) : (
+              <Icon name="bookmark-plus" size={22} color="onAccent" />
+            )}
+            <ThemedText
+              variant="section"
+              color="onAccent"
+              allowFontScaling={false}
+            >
+              {t('common.snap')}
+            </ThemedText>
+          </SnapPulse>
+        </Animated.View>
+      </GestureDetector>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  area: {
+    ...StyleSheet.absoluteFill,
+    margin: spacing.lg,
+    pointerEvents: 'box-none',
+  },
+  unmeasuredArea: { opacity: 0 },
+  frame: { width: BUTTON_SIZE, height: BUTTON_SIZE },
+  button: {
+    flex: 1,
+    borderRadius: radii.round,
+    backgroundColor: colors.accent,
+    boxShadow: '0 6px 16px rgba(0, 0, 0, 0.35)',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  indicator: { height: 22 },
+})
