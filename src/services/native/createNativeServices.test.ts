@@ -25,6 +25,7 @@ jest.mock('react-native-permissions', () =>
   jest.requireActual('react-native-permissions/mock')
 )
 jest.mock('react-native-video', () => jest.fn())
+jest.mock('react-native-webview', () => jest.fn())
 
 beforeEach(() => jest.clearAllMocks())
 

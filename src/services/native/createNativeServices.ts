@@ -17,6 +17,7 @@ import { createRecorder } from './recorder'
 import { openSqlDatabase } from './sqlDatabase'
 import { VideoView } from './VideoView'
 import { VoiceNoteView } from './VoiceNoteView'
+import { WebView } from './WebView'
 
 export function createNativeServices(): Services {
   return {
@@ -30,6 +31,7 @@ export function createNativeServices(): Services {
     microphonePermission,
     VideoView,
     VoiceNoteView,
+    WebView,
     appInfo: getAppInfo(),
     diagnosticsEndpoint: DIAGNOSTICS_ENDPOINT,
     diagnosticsStorage,
