@@ -10,6 +10,7 @@ import { shareText } from './shareText'
 import type { PreviewStorage } from './storage'
 import { VideoView } from './VideoView'
 import { VoiceNoteView } from './VoiceNoteView'
+import { WebView } from './webView/WebView'
 
 export function createPreviewServices(storage: PreviewStorage): Services {
   return {
@@ -29,6 +30,7 @@ export function createPreviewServices(storage: PreviewStorage): Services {
     microphonePermission,
     VideoView,
     VoiceNoteView,
+    WebView,
     shareText,
     pickMediaFile: () => pickMediaFile(storage.fileStore),
     triggerHaptic: () => {},
