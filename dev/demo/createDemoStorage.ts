@@ -7,6 +7,7 @@ import type { FileStore } from '../fakes/fileStore'
 import { createMemoryStorage, type PreviewStorage } from '../fakes/storage'
 import { VOICE_NOTE, type Sample } from '../samples'
 import { DEMO_PROJECTS, type DemoProject } from './demoProjects'
+import { DEMO_RECENT_PAGES, type DemoRecentPage } from './demoRecentPages'
 import { VOICE_NOTE_LEVELS } from './voiceNoteLevels'
 
 type SeedContext = {
@@ -54,7 +55,8 @@ async function seedProject(
   project: DemoProject
 ): Promise<void> {
   const { database, repository } = context
-  const { title, sourceType, sourceKey, sample, lastPositionSec } = project
+  const { title, sourceType, sourceKey, page, sample, lastPositionSec } =
+    project
   // The dates describe one uninterrupted playback, from `createdAt` to `updatedAt`.
   const updatedAt = sub(new Date(), project.timeSinceUpdate).toISOString()
   const createdAt = subSeconds(updatedAt, sample.durationSec).toISOString()
@@ -62,7 +64,7 @@ async function seedProject(
     title,
     sourceType,
     sourceKey,
-    sourceUrl: sourceType === 'file' ? null : sample.url,
+    sourceUrl: sourceType === 'file' ? null : (page ?? sample).url,
     mediaKind: sample.mediaKind,
     durationSec: sample.durationSec,
   }
@@ -75,8 +77,8 @@ async function seedProject(
       timeSec,
       text,
       voiceNote: hasVoiceNote ? await seedVoiceNote(context) : null,
-      pageUrl: null,
-      pageTitle: null,
+      pageUrl: page?.url ?? null,
+      pageTitle: page?.title ?? null,
       createdAt: addSeconds(createdAt, timeSec).toISOString(),
     })
   }
@@ -86,6 +88,17 @@ async function seedProject(
     'UPDATE projects SET lastPositionSec = ?, createdAt = ?, updatedAt = ? WHERE id = ?',
     [lastPositionSec, createdAt, updatedAt, id]
   )
+}
+
+async function seedRecentPage(
+  { database, repository }: SeedContext,
+  { url, title, timeSinceVisit }: DemoRecentPage
+): Promise<void> {
+  await repository.recentPages.recordVisit({ url, title })
+  await database.execute('UPDATE recentPages SET visitedAt = ? WHERE url = ?', [
+    sub(new Date(), timeSinceVisit).toISOString(),
+    url,
+  ])
 }
 
 export async function createDemoStorage(): Promise<PreviewStorage> {
@@ -98,5 +111,6 @@ export async function createDemoStorage(): Promise<PreviewStorage> {
     voiceNoteBlob: await fetchSample(VOICE_NOTE),
   }
   for (const project of DEMO_PROJECTS) await seedProject(context, project)
+  for (const page of DEMO_RECENT_PAGES) await seedRecentPage(context, page)
   return storage
 }

@@ -1,6 +1,14 @@
 import type { Duration } from 'date-fns'
+import { getWebSourceKey } from '@/features/browser/getWebSourceKey'
 import type { SourceType } from '@/types/models'
-import { EPISODE, LECTURE, type Sample } from '../samples'
+import {
+  AUDIO_PAGE,
+  EPISODE,
+  LECTURE,
+  VIDEO_PAGE,
+  type Sample,
+  type SamplePage,
+} from '../samples'
 
 type DemoSnap = { timeSec: number; text?: string; hasVoiceNote?: boolean }
 
@@ -9,11 +17,24 @@ export type DemoProject = {
   sourceType: SourceType
   /** Identifies the project and selects its artwork. A URL here is never requested. */
   sourceKey: string
+  /** The page of a web project. */
+  page?: SamplePage
   /** The media that plays. */
   sample: Sample
   lastPositionSec: number
   timeSinceUpdate: Duration
   snaps: DemoSnap[]
+}
+
+function getWebSource(
+  page: SamplePage
+): Pick<DemoProject, 'title' | 'sourceType' | 'sourceKey' | 'page'> {
+  return {
+    title: page.title,
+    sourceType: 'web',
+    sourceKey: getWebSourceKey(page.url),
+    page,
+  }
 }
 
 export const DEMO_PROJECTS: DemoProject[] = [
@@ -46,20 +67,18 @@ export const DEMO_PROJECTS: DemoProject[] = [
     ],
   },
   {
-    title: 'Field recording for beginners',
-    sourceType: 'url',
-    sourceKey: 'https://radio.example.org/shows/10/field-recording.mp3',
-    sample: EPISODE,
-    lastPositionSec: 70,
+    ...getWebSource(VIDEO_PAGE),
+    sample: LECTURE,
+    lastPositionSec: 0,
     timeSinceUpdate: { days: 1 },
     snaps: [
-      { timeSec: 18, text: 'Record a minute of room tone at every location' },
+      { timeSec: 86, text: 'A shear would give me cheap sprite shadows' },
       {
-        timeSec: 42,
-        text: 'Open my video with this street recording',
+        timeSec: 130,
+        text: 'Determinant is area: the whole story in one line',
         hasVoiceNote: true,
       },
-      { timeSec: 66, hasVoiceNote: true },
+      { timeSec: 158, hasVoiceNote: true },
     ],
   },
   {
@@ -104,14 +123,10 @@ export const DEMO_PROJECTS: DemoProject[] = [
     ],
   },
   {
-    title: 'Vectors for game developers',
-    sourceType: 'url',
-    sourceKey: 'https://video.example.com/talks/12/vectors.mp4',
-    sample: LECTURE,
-    lastPositionSec: 92,
+    ...getWebSource(AUDIO_PAGE),
+    sample: EPISODE,
+    lastPositionSec: 0,
     timeSinceUpdate: { days: 20, hours: 7 },
-    snaps: [
-      { timeSec: 86, text: 'A shear would give me cheap sprite shadows' },
-    ],
+    snaps: [{ timeSec: 14, text: 'Open my video with this recipe comparison' }],
   },
 ]
