@@ -81,7 +81,14 @@ const hermesRules = {
 }
 
 export default defineConfig(
-  globalIgnores(['android', 'ios', 'build', 'coverage', 'vendor']),
+  globalIgnores([
+    'android',
+    'ios',
+    'build',
+    'coverage',
+    'vendor',
+    'src/features/browser/generated',
+  ]),
   js.configs.recommended,
   {
     files: ['**/*.{js,mjs}'],
@@ -108,6 +115,11 @@ export default defineConfig(
         { allowExpressions: true },
       ],
     },
+  },
+  {
+    // The page script runs in the web view, which has the standard globals.
+    files: ['src/features/browser/pageScript/**/*.ts'],
+    rules: { 'no-restricted-globals': 'off' },
   },
   restrictImports(['App.tsx', 'src/**'], []),
   restrictImports(['src/features/**'], ['screens']),
