@@ -59,7 +59,7 @@ export function AppNavigator(): ReactNode {
         <Stack.Screen
           name="Browser"
           component={BrowserScreen}
-          // The edge swipe belongs to the page's own history.
+          // In a browser an edge swipe means the previous page, so it must not close the screen.
           options={{ gestureEnabled: false }}
         />
         <Stack.Screen

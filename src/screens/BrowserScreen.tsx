@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native'
-import { useLayoutEffect, useState, type ReactNode } from 'react'
+import { useLayoutEffect, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 import { BottomSheet } from '@/components/BottomSheet'
@@ -9,6 +9,7 @@ import { useBackHandler } from '@/components/useBackHandler'
 import { useIsLandscape } from '@/components/useIsLandscape'
 import { getWebSourceKey } from '@/features/browser/getWebSourceKey'
 import { useBrowser } from '@/features/browser/useBrowser'
+import { useRuntime } from '@/features/runtime/RuntimeContext'
 import { useTimeline } from '@/features/snaps/queries'
 import type { ScreenProps } from '@/navigation/routes'
 import { AddressBar } from './browser/components/AddressBar'
@@ -16,16 +17,19 @@ import { BrowserToolbar } from './browser/components/BrowserToolbar'
 import { FloatingSnapButton } from './browser/components/FloatingSnapButton'
 import { NotesDrawer } from './browser/components/NotesDrawer'
 import { PageArea } from './browser/components/PageArea'
+import { useNotesDrawer } from './browser/useNotesDrawer'
 
 export function BrowserScreen({
   route: { params },
 }: ScreenProps<'Browser'>): ReactNode {
+  const { snapPanel } = useRuntime()
   const browser = useBrowser()
   const isLandscape = useIsLandscape()
   const address = useStore(browser.store, (state) => state.address)
   const hasPage = useStore(browser.store, (state) => state.page !== null)
   const canGoBack = useStore(browser.store, () => browser.canGoBack)
-  const [isDrawerOpen, setIsDrawerOpen] = useState(false)
+  const isPanelOpen = useStore(snapPanel.store, ({ editor }) => editor !== null)
+  const { isDrawerOpen, editorRef, openDrawer, closeDrawer } = useNotesDrawer()
   const timelineQuery = useTimeline({
     sourceType: 'web',
     sourceKey: address === null ? '' : getWebSourceKey(address),
@@ -36,15 +40,16 @@ export function BrowserScreen({
     if (params) browser.openUrl(params.url, params.startSec)
   }, [browser, params])
 
-  useBackHandler(useIsFocused() && canGoBack && !isDrawerOpen, () =>
-    browser.goBack()
+  useBackHandler(
+    useIsFocused() && canGoBack && !isDrawerOpen && !isPanelOpen,
+    () => browser.goBack()
   )
 
   const toolbar = address !== null && (
     <BrowserToolbar
       browser={browser}
       snapCount={timelineQuery.data?.length ?? 0}
-      onOpenNotes={() => setIsDrawerOpen(true)}
+      onOpenNotes={openDrawer}
     />
   )
 
@@ -60,15 +65,13 @@ export function BrowserScreen({
           {!isLandscape && toolbar}
         </Screen>
       </SheetBackground>
-      <BottomSheet
-        hasClearBackdrop
-        onRequestClose={() => setIsDrawerOpen(false)}
-      >
+      <BottomSheet hasClearBackdrop onRequestClose={closeDrawer}>
         {isDrawerOpen && (
           <NotesDrawer
             browser={browser}
             query={timelineQuery}
-            onClose={() => setIsDrawerOpen(false)}
+            editorRef={editorRef}
+            onClose={closeDrawer}
           />
         )}
       </BottomSheet>

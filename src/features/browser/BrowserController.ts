@@ -1,6 +1,7 @@
 import { createStore } from 'zustand'
-import type { CoreDependencies } from '@/features/runtime/runtime'
+import type { Runtime } from '@/features/runtime/runtime'
 import type { PageFailure, PageState, WebViewEvents } from '@/services/webView'
+import { parseHttpUrl } from '@/utils/url'
 import { getPageTitle } from './getPageTitle'
 import { getWebSourceKey } from './getWebSourceKey'
 import { PageBridge } from './PageBridge'
@@ -45,17 +46,25 @@ export class BrowserController {
 
   readonly viewEvents: WebViewEvents = {
     onPageChange: (page) => this.handlePageChange(page),
-    onLoadProgress: (loadFraction) => this.store.setState({ loadFraction }),
+    onLoadProgress: (fraction) => this.handleLoadProgress(fraction),
     onLoad: () => this.restorer.seekToTarget(),
     onFailure: (failure, url) => this.handleFailure(failure, url),
     onMessage: (data) => this.bridge.handleMessage(data),
   }
 
-  constructor(private readonly core: CoreDependencies) {
-    this.restorer = new PositionRestorer(this.bridge, core.diagnostics)
+  constructor(private readonly runtime: Runtime) {
+    this.restorer = new PositionRestorer(
+      this.bridge,
+      runtime.diagnostics,
+      () => {
+        // A restore plays the page, also when a voice note has started in the meantime.
+        if (runtime.audioFocus.isHeldBy('voiceNote'))
+          this.media.setIsPlaying(false)
+      }
+    )
     this.media = new PageMedia(
       this.bridge,
-      core.diagnostics,
+      runtime.diagnostics,
       () => this.state.page
     )
   }
@@ -117,11 +126,20 @@ export class BrowserController {
   dispose(): void {
     this.restorer.cancel()
     this.titleTimers.forEach(clearTimeout)
+    this.media.cancelCapture()
     this.bridge.cancelRequests()
+  }
+
+  private handleLoadProgress(loadFraction: number): void {
+    this.store.setState({ loadFraction })
+    // A load can end without a commit, as a download does, and the previous page then stays.
+    const { page } = this.state
+    if (loadFraction === 1 && page) this.store.setState({ address: page.url })
   }
 
   private handlePageChange(reportedPage: PageState): void {
     const { url } = reportedPage
+    if (!parseHttpUrl(url)) return
     const previousPage = this.state.page
     const isNewUrl = url !== previousPage?.url
     const isStaleTitle = isNewUrl && reportedPage.title === previousPage?.title
@@ -136,13 +154,13 @@ export class BrowserController {
         address: url,
         page: { ...page, title: previousPage.title },
       })
-      return this.updateTitle(url, reportedPage.title)
+      return this.updateTitle(url, reportedPage.title || null)
     }
 
     this.store.setState({ address: url, lastLoadedUrl: url, page })
-    this.core.repository.recentPages
+    this.runtime.repository.recentPages
       .recordVisit(page)
-      .catch(this.core.diagnostics.recordError)
+      .catch(this.runtime.diagnostics.recordError)
     this.titleTimers.forEach(clearTimeout)
     this.titleTimers = TITLE_POLL_DELAYS_MS.map((delayMs) =>
       setTimeout(
@@ -153,19 +171,23 @@ export class BrowserController {
     )
   }
 
+  /** `reportedTitle` is null when it is unknown, and empty when the page has no title. */
   private updateTitle(url: string, reportedTitle: string | null): void {
     const { page } = this.state
-    if (page?.url !== url || !reportedTitle) return
+    if (page?.url !== url || reportedTitle === null) return
     const title = getPageTitle(reportedTitle, url)
     if (title === page.title) return
     this.store.setState({ page: { ...page, title } })
-    this.core.repository.recentPages
+    this.runtime.repository.recentPages
       .updateTitle({ url, title })
-      .catch(this.core.diagnostics.recordError)
+      .catch(this.runtime.diagnostics.recordError)
   }
 
   private handleFailure(failure: PageFailure, url: string | null): void {
-    this.core.diagnostics.track('page_failed', { cause: failure })
+    this.runtime.diagnostics.track('page_failed', { cause: failure })
+    // Android reports a broken link with a host that `URL` rejects, such as `exa%20mple.com`.
+    const failedUrl = url !== null && parseHttpUrl(url) ? url : null
+    if (failedUrl !== null) this.restorer.handlePageChange(failedUrl)
     // The restore waits for the retry, and its current attempt must not report a failure.
     const { pendingSec } = this.restorer
     if (pendingSec !== undefined) this.restorer.setTarget(pendingSec)
@@ -173,7 +195,7 @@ export class BrowserController {
       failure,
       page: null,
       loadFraction: 1,
-      address: url ?? this.state.address,
+      address: failedUrl ?? this.state.address,
     })
   }
 }

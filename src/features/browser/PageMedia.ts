@@ -37,7 +37,12 @@ export class PageMedia implements SnapTarget {
     this.setIsPlaying(!this.isPlaying)
   }
 
-  async captureMoment(): Promise<CapturedMoment> {
+  /** Makes a pending `captureMoment` resolve with null. */
+  cancelCapture(): void {
+    this.store.setState({ isCapturing: false })
+  }
+
+  async captureMoment(): Promise<CapturedMoment | null> {
     const pageAtTap = this.getPage()
     if (!pageAtTap) throw new Error('captureMoment requires a loaded page')
 
@@ -47,6 +52,7 @@ export class PageMedia implements SnapTarget {
       'time',
       CAPTURE_TIMEOUT_MS
     )
+    if (!this.store.getState().isCapturing) return null
     this.store.setState({
       isCapturing: false,
       isPlaying: reply?.isPlaying ?? false,

@@ -9,15 +9,20 @@ import { RESTORE_TIMEOUT_MS } from './pageProtocol'
 /** The page script has its own timeout, which it suspends during ads. */
 const MAX_SEEK_DURATION_MS = 600_000
 
+/** One stalled subresource withholds the load event, so the seek also starts this long after the commit. */
+const LOAD_TIMEOUT_MS = 3000
+
 /** Returns a page's media to a snap's time, and tells the user when it cannot. */
 export class PositionRestorer {
   /** `pageKey` is null until the page has committed, because its URL can redirect. */
   private target: { timeSec: number; pageKey: string | null } | null = null
   private attemptCount = 0
+  private loadTimer: ReturnType<typeof setTimeout> | undefined
 
   constructor(
     private readonly bridge: PageBridge,
-    private readonly diagnostics: Diagnostics
+    private readonly diagnostics: Diagnostics,
+    private readonly onRestored: () => void
   ) {}
 
   /** The time that is still to be restored. */
@@ -27,21 +32,27 @@ export class PositionRestorer {
 
   /** Sets the time for the next `seekToTarget`. */
   setTarget(timeSec: number): void {
+    clearTimeout(this.loadTimer)
     this.attemptCount++
     this.target = { timeSec, pageKey: null }
   }
 
-  /** Cancels the restore when the user or the page has navigated away. */
+  /** The first `url` after `setTarget` is the page to restore. Any other page cancels the restore. */
   handlePageChange(url: string): void {
     if (!this.target) return
     const pageKey = getWebSourceKey(url) + getHashRoute(url)
-    this.target.pageKey ??= pageKey
-    if (this.target.pageKey !== pageKey) this.cancel()
+    if (this.target.pageKey === null) {
+      this.target.pageKey = pageKey
+      this.loadTimer = setTimeout(() => this.seekToTarget(), LOAD_TIMEOUT_MS)
+    } else if (this.target.pageKey !== pageKey) {
+      this.cancel()
+    }
   }
 
   /** Call when the document has loaded. A later call replaces the attempt, because a new document has lost it. */
   async seekToTarget(): Promise<void> {
     if (!this.target) return
+    clearTimeout(this.loadTimer)
     const { timeSec } = this.target
     const attempt = ++this.attemptCount
     const seekResult = this.bridge.sendRequest(
@@ -59,11 +70,13 @@ export class PositionRestorer {
     this.diagnostics.track('page_position_restored', {
       isSuccessful: isRestored,
     })
-    if (!isRestored) showToast(t('browser.restoreFailed'), 'danger')
+    if (isRestored) this.onRestored()
+    else showToast(t('browser.restoreFailed'), 'danger')
   }
 
   cancel(): void {
     if (!this.target) return
+    clearTimeout(this.loadTimer)
     this.attemptCount++
     this.target = null
     this.bridge.sendCommand({ type: 'cancelSeek' })

@@ -50,12 +50,14 @@ export function RecordingPanelHeader({
           </ThemedText>
         </View>
       </View>
-      <PlayPauseButton
-        isPlaying={isPlaying}
-        iconSize={18}
-        background="surfaceRaised"
-        onPress={() => target.togglePlaying()}
-      />
+      {editor.project.mediaKind !== 'unknown' && (
+        <PlayPauseButton
+          isPlaying={isPlaying}
+          iconSize={18}
+          background="surfaceRaised"
+          onPress={() => target.togglePlaying()}
+        />
+      )}
       <IconButton
         icon="x"
         background="surfaceRaised"

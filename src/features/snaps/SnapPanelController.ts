@@ -15,7 +15,8 @@ export interface SnapTarget {
   readonly store: { subscribe(listener: () => void): () => void }
   readonly isPlaying: boolean
   togglePlaying(): void
-  captureMoment(): Promise<CapturedMoment>
+  /** Resolves with null when the capture is cancelled. */
+  captureMoment(): Promise<CapturedMoment | null>
 }
 
 type SnapPanelState =
@@ -40,12 +41,12 @@ export class SnapPanelController {
     if (this.isBusy || this.store.getState().editor) return
     this.isBusy = true
     this.core.services.triggerHaptic()
-    const { project, positionSec } = await target
-      .captureMoment()
-      .finally(() => {
-        this.isBusy = false
-      })
+    const moment = await target.captureMoment().finally(() => {
+      this.isBusy = false
+    })
+    if (!moment) return
 
+    const { project, positionSec } = moment
     const isPage = project.sourceType === 'web'
     const snap = {
       id: createId(),

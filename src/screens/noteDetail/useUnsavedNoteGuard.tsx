@@ -1,10 +1,9 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native'
 import { useStore } from 'zustand'
-import { ConfirmationSheet } from '@/components/ConfirmationSheet'
 import { useSheet } from '@/components/SheetHost'
 import { isRecordingActive } from '@/features/recording/Recording'
 import type { SnapEditor } from '@/features/snaps/SnapEditor'
-import { t } from '@/i18n'
+import { UnsavedNoteSheet } from '@/features/snaps/UnsavedNoteSheet'
 
 /** During a recording or after a failed write, leaving the screen saves first, and asks before losing the changes. */
 export function useUnsavedNoteGuard(editor: SnapEditor): void {
@@ -21,13 +20,6 @@ export function useUnsavedNoteGuard(editor: SnapEditor): void {
     }
 
     if (await editor.save()) return leaveScreen()
-    openSheet(
-      <ConfirmationSheet
-        title={t('note.leave.title')}
-        message={t('note.leave.message')}
-        confirmLabel={t('note.leave.confirm')}
-        onConfirm={leaveScreen}
-      />
-    )
+    openSheet(<UnsavedNoteSheet onConfirm={leaveScreen} />)
   })
 }

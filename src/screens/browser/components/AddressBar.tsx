@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
-import { useState, type ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { useRef, useState, type ReactNode } from 'react'
+import { Platform, StyleSheet, View, type TextInput } from 'react-native'
 import { useStore } from 'zustand'
 import type { IconName } from '@/components/Icon'
 import { IconButton } from '@/components/IconButton'
@@ -17,6 +17,9 @@ import { getDisplayHost } from '@/utils/url'
 
 const MIN_VISIBLE_FRACTION = 0.08
 
+/** The `url` keyboard of iOS has no space bar, and Android has no `web-search` keyboard. */
+const KEYBOARD_TYPE = Platform.OS === 'ios' ? 'web-search' : 'url'
+
 function getIconName(address: string | null): IconName {
   if (address === null) return 'search'
   return address.startsWith('https:') ? 'lock' : 'globe'
@@ -28,9 +31,17 @@ export function AddressBar({ browser, children }: AddressBarProps): ReactNode {
   const { diagnostics } = useRuntime()
   const navigation = useNavigation<AppNavigation>()
   const { address, loadFraction } = useStore(browser.store)
+  const inputRef = useRef<TextInput>(null)
   /** Null while the field is not being edited. */
   const [input, setInput] = useState<string | null>(null)
   const visibleAddress = input === null ? address : null
+
+  function startEditing(): void {
+    setInput(address ?? '')
+    // iOS applies `selectTextOnFocus` only in the `focus` command, which a tap can skip.
+    if (Platform.OS === 'ios' && address !== null)
+      inputRef.current?.setSelection(0, address.length)
+  }
 
   function submitInput(): void {
     const target = resolveAddressInput(input ?? '')
@@ -66,16 +77,18 @@ export function AddressBar({ browser, children }: AddressBarProps): ReactNode {
         onPress={() => navigation.isFocused() && navigation.goBack()}
       />
       <TextField
+        ref={inputRef}
         icon={getIconName(visibleAddress)}
         label={t('browser.address')}
         placeholder={t('browser.addressPlaceholder')}
-        keyboardType="web-search"
+        keyboardType={KEYBOARD_TYPE}
         enterKeyHint="go"
         autoCapitalize="none"
         autoCorrect={false}
-        selectTextOnFocus
+        // Android selects again at the first layout after focus, which in an empty field would select typed text.
+        selectTextOnFocus={address !== null}
         value={input ?? address ?? ''}
-        onFocus={() => setInput(address ?? '')}
+        onFocus={startEditing}
         onBlur={() => setInput(null)}
         onChangeText={setInput}
         onSubmitEditing={submitInput}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react'
+import { useImperativeHandle, type ReactNode, type Ref } from 'react'
 import { StyleSheet } from 'react-native'
 import { Button } from '@/components/Button'
 import { Notice } from '@/components/Notice'
@@ -8,15 +8,21 @@ import { ThemedText } from '@/components/ThemedText'
 import { NoteTextField } from '@/features/snaps/NoteTextField'
 import { useSnapWithProject } from '@/features/snaps/queries'
 import { SaveFailureNotice } from '@/features/snaps/SaveFailureNotice'
+import type { SnapEditor } from '@/features/snaps/SnapEditor'
 import { useIsNoteReadOnly } from '@/features/snaps/useIsNoteReadOnly'
 import { useSnapEditor } from '@/features/snaps/useSnapEditor'
 import { t } from '@/i18n'
 import type { Project, Snap } from '@/types/models'
 import { formatTime } from '@/utils/formatTime'
 
-type DrawerNoteEditorProps = { snapId: string; onDone: () => void }
+type DrawerNoteEditorProps = {
+  editorRef: Ref<SnapEditor>
+  snapId: string
+  onDone: () => void
+}
 
 export function DrawerNoteEditor({
+  editorRef,
   snapId,
   onDone,
 }: DrawerNoteEditorProps): ReactNode {
@@ -24,14 +30,25 @@ export function DrawerNoteEditor({
   // A cached snap can predate the previous edit, and the editor would write its text back.
   if (!query.data || !query.isFetchedAfterMount)
     return <QueryFallback query={query} />
-  return <NoteForm {...query.data} onDone={onDone} />
+  return <NoteForm {...query.data} editorRef={editorRef} onDone={onDone} />
 }
 
-type NoteFormProps = { snap: Snap; project: Project; onDone: () => void }
+type NoteFormProps = {
+  editorRef: Ref<SnapEditor>
+  snap: Snap
+  project: Project
+  onDone: () => void
+}
 
-function NoteForm({ snap, project, onDone }: NoteFormProps): ReactNode {
+function NoteForm({
+  editorRef,
+  snap,
+  project,
+  onDone,
+}: NoteFormProps): ReactNode {
   const editor = useSnapEditor(snap, project)
   const isReadOnly = useIsNoteReadOnly(project.sourceType)
+  useImperativeHandle(editorRef, () => editor, [editor])
 
   async function finishEditing(): Promise<void> {
     if (await editor.save()) onDone()

@@ -56,16 +56,20 @@ export function FloatingSnapButton({
     prefs.update(nextPosition).catch(diagnostics.recordError)
   }
 
-  function handleAccessibilityAction({
-    nativeEvent,
-  }: AccessibilityActionEvent): void {
-    if (nativeEvent.actionName === 'activate') return createSnap()
-    // Visits the four corners clockwise.
+  /** Visits the four corners clockwise. */
+  function moveToNextCorner(): void {
     const current = position.get()
     savePosition({
       snapButtonX: 1 - Math.round(current.snapButtonY),
       snapButtonY: Math.round(current.snapButtonX),
     })
+  }
+
+  function handleAccessibilityAction({
+    nativeEvent: { actionName },
+  }: AccessibilityActionEvent): void {
+    if (actionName === 'activate') createSnap()
+    else if (actionName === 'move') moveToNextCorner()
   }
 
   const dragGesture = usePanGesture({
@@ -129,6 +133,8 @@ export function FloatingSnapButton({
             { name: 'move', label: t('browser.moveButton') },
           ]}
           onAccessibilityAction={handleAccessibilityAction}
+          // iOS sends no `activate` for a double tap. Without this handler it simulates a touch, which begins the drag.
+          onAccessibilityTap={createSnap}
           style={[styles.frame, positionStyle]}
         >
           <SnapPulse style={styles.button}>

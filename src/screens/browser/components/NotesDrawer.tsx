@@ -1,5 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query'
-import { useState, type ReactNode } from 'react'
+import { useState, type ReactNode, type Ref } from 'react'
 import { FlatList, StyleSheet, View } from 'react-native'
 import { useSafeAreaFrame } from 'react-native-safe-area-context'
 import { EmptyState } from '@/components/EmptyState'
@@ -9,6 +9,7 @@ import { spacing } from '@/components/theme'
 import { ThemedText } from '@/components/ThemedText'
 import type { BrowserController } from '@/features/browser/BrowserController'
 import { useRuntime } from '@/features/runtime/RuntimeContext'
+import type { SnapEditor } from '@/features/snaps/SnapEditor'
 import { TimelineRow, type TimelineActions } from '@/features/snaps/TimelineRow'
 import { t } from '@/i18n'
 import type { TimelineEntry } from '@/types/models'
@@ -20,12 +21,14 @@ const MIN_HEIGHT = 280
 type NotesDrawerProps = {
   browser: BrowserController
   query: UseQueryResult<TimelineEntry[]>
+  editorRef: Ref<SnapEditor>
   onClose: () => void
 }
 
 export function NotesDrawer({
   browser,
   query,
+  editorRef,
   onClose,
 }: NotesDrawerProps): ReactNode {
   const { diagnostics } = useRuntime()
@@ -53,6 +56,7 @@ export function NotesDrawer({
   if (editedSnapId !== undefined) {
     return (
       <DrawerNoteEditor
+        editorRef={editorRef}
         snapId={editedSnapId}
         onDone={() => setEditedSnapId(undefined)}
       />

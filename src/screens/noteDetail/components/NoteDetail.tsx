@@ -75,7 +75,12 @@ export function NoteDetail({ snap, project }: NoteDetailProps): ReactNode {
       sourceType: project.sourceType,
       trigger: 'note',
     })
-    void openSource(project, { startSec: snap.timeSec, closesScreen: true })
+    // The routes of a single-page site share one project, so only the snap knows its page.
+    const sourceUrl = snap.pageUrl ?? project.sourceUrl
+    void openSource(
+      { ...project, sourceUrl },
+      { startSec: snap.timeSec, closesScreen: true }
+    )
   }
 
   const summary = <NoteSummary snap={snap} project={project} />

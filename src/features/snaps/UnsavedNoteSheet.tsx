@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react'
+import { ConfirmationSheet } from '@/components/ConfirmationSheet'
+import { t } from '@/i18n'
+
+type UnsavedNoteSheetProps = { onConfirm: () => void }
+
+/** Asks before the user leaves a note whose changes could not be written. */
+export function UnsavedNoteSheet({
+  onConfirm,
+}: UnsavedNoteSheetProps): ReactNode {
+  return (
+    <ConfirmationSheet
+      title={t('note.leave.title')}
+      message={t('note.leave.message')}
+      confirmLabel={t('note.leave.confirm')}
+      onConfirm={onConfirm}
+    />
+  )
+}
