@@ -1,5 +1,12 @@
 import fc from 'fast-check'
 import { EVENT_REGISTRY } from '@/features/diagnostics/eventRegistry'
+import {
+  emitPageFailure,
+  emitPageLoad,
+  finishRestore,
+  snapPage,
+  submitAddress,
+} from './browser'
 import type { TestDevice } from './createTestDevice'
 import { createDeviceWithConsent } from './factories'
 import { createFakeEndpoint } from './fakes/diagnostics'
@@ -154,6 +161,30 @@ const STEPS: Record<string, Step> = {
     await runAction(() => connection.setIsOnline(true))
     await pressButton('Pause')
     await pressButton('Close player')
+  },
+
+  async searchWebAndFailPage(device, { query, url }) {
+    await pressButton('Open browser')
+    await submitAddress(query)
+    await emitPageFailure(device, 'hostNotFound', url)
+    await pressButton('Close')
+  },
+
+  async snapAndRestorePage(device, { url, title, text, positionSec }) {
+    await pressButton('Open browser')
+    await submitAddress(url)
+    await emitPageLoad(device, { url, title })
+    await snapPage(device, { url, title, currentTime: positionSec })
+    await enterText('Text note', text)
+    await pressButton('Save')
+    await pressButton('Notes')
+    await pressButton(/^[\d:]+, /)
+    await finishRestore(device, true)
+    await pressButton('Close')
+    await pressButton('Recent pages')
+    await pressAndConfirm('Clear all')
+    await pressButton('Back')
+    await pressButton('Close')
   },
 
   async failRender(device, content) {

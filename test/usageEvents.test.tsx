@@ -2,6 +2,7 @@ import type { EventName } from '@/features/diagnostics/eventRegistry'
 import { createDeviceWithConsent, readEventProps } from './factories'
 import { renderPlayerScreen } from './renderApp'
 import { APP_SCENARIOS } from './usageEvents/app'
+import { BROWSER_SCENARIOS } from './usageEvents/browser'
 import { LIBRARY_SCENARIOS } from './usageEvents/library'
 import { PLAYBACK_SCENARIOS } from './usageEvents/playback'
 import { RECORDING_SCENARIOS } from './usageEvents/recording'
@@ -11,6 +12,7 @@ import { SNAP_SCENARIOS } from './usageEvents/snaps'
 /** The type requires scenarios for each event of the registry. */
 const SCENARIOS: ScenariosByEvent = {
   ...APP_SCENARIOS,
+  ...BROWSER_SCENARIOS,
   ...LIBRARY_SCENARIOS,
   ...PLAYBACK_SCENARIOS,
   ...RECORDING_SCENARIOS,
