@@ -60,7 +60,9 @@ export function BrowserScreen({
           <AddressBar browser={browser}>{isLandscape && toolbar}</AddressBar>
           <View style={styles.pageArea}>
             <PageArea browser={browser} />
-            {hasPage && <FloatingSnapButton media={browser.media} />}
+            {hasPage && !isDrawerOpen && (
+              <FloatingSnapButton media={browser.media} />
+            )}
           </View>
           {!isLandscape && toolbar}
         </Screen>

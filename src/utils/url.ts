@@ -71,6 +71,8 @@ export function getDisplayHost(address: string): string {
 /** Returns `address` without its scheme, credentials and trailing slash. */
 export function getDisplayUrl(address: string): string {
   const { pathname, search } = new URL(address)
-  const path = decodeUrlText(pathname).replace(/\/$/, '')
-  return getDisplayHost(address) + path + search
+  return (
+    getDisplayHost(address) +
+    decodeUrlText(pathname + search).replace(/\/$/, '')
+  )
 }

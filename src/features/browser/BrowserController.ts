@@ -1,7 +1,7 @@
 import { createStore } from 'zustand'
 import type { Runtime } from '@/features/runtime/runtime'
 import type { PageFailure, PageState, WebViewEvents } from '@/services/webView'
-import { parseHttpUrl } from '@/utils/url'
+import { getHashRoute, parseHttpUrl } from '@/utils/url'
 import { getPageTitle } from './getPageTitle'
 import { getWebSourceKey } from './getWebSourceKey'
 import { PageBridge } from './PageBridge'
@@ -108,7 +108,8 @@ export class BrowserController {
     const isCurrentPage =
       url !== undefined &&
       getWebSourceKey(url) === getWebSourceKey(pageUrl) &&
-      getFragment(url) === getFragment(pageUrl)
+      getHashRoute(url) === getHashRoute(pageUrl) &&
+      url.endsWith(getFragment(pageUrl))
     if (!isCurrentPage) return this.openUrl(pageUrl, timeSec)
 
     this.restorer.setTarget(timeSec)

@@ -16,6 +16,8 @@ const PREVIEW_LENGTH = 60
 /** Keep this object's identity stable, or every row re-renders with its list. */
 export type TimelineActions = {
   onPress: (entry: TimelineEntry) => void
+  /** Makes the mic icon a button of its own. */
+  onPressVoiceNote?: (entry: TimelineEntry) => void
   /** The button at the end of the row. A long press on the row does the same. */
   secondary: {
     icon: IconName
@@ -37,7 +39,7 @@ export const TimelineRow = memo(function TimelineRow({
   entry,
   maxTimeSec,
   isActive,
-  actions: { onPress, secondary },
+  actions: { onPress, onPressVoiceNote, secondary },
   children,
 }: TimelineRowProps): ReactNode {
   const preview = truncateText(entry.textPrefix, PREVIEW_LENGTH)
@@ -70,12 +72,21 @@ export const TimelineRow = memo(function TimelineRow({
           >
             {preview || placeholder}
           </ThemedText>
-          {hasVoiceNote && (
+          {hasVoiceNote && !onPressVoiceNote && (
             <View testID="mic-icon">
               <Icon name="mic" size={18} color="foregroundMuted" />
             </View>
           )}
         </Touchable>
+        {hasVoiceNote && onPressVoiceNote && (
+          <IconButton
+            icon="mic"
+            iconSize={18}
+            color="foregroundMuted"
+            label={t('timeline.showVoiceNote')}
+            onPress={() => onPressVoiceNote(entry)}
+          />
+        )}
         <IconButton
           icon={secondary.icon}
           iconSize={18}

@@ -106,6 +106,7 @@ export function WebView({
         injectedJavaScriptBeforeContentLoadedForMainFrameOnly={false}
         injectedJavaScript={joinScripts(documentScript, DARK_CANVAS_SCRIPT)}
         injectedJavaScriptForMainFrameOnly={false}
+        allowsBackForwardNavigationGestures
         allowsInlineMediaPlayback
         allowsFullscreenVideo
         allowsProtectedMedia

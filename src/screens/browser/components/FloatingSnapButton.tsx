@@ -167,7 +167,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   unmeasuredArea: { opacity: 0 },
-  frame: { width: BUTTON_SIZE, height: BUTTON_SIZE },
+  frame: { width: BUTTON_SIZE, height: BUTTON_SIZE, borderRadius: radii.round },
   button: {
     flex: 1,
     borderRadius: radii.round,

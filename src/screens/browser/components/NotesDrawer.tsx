@@ -46,6 +46,7 @@ export function NotesDrawer({
       })
       if (pageUrl !== null) browser.seekToMoment(pageUrl, timeSec)
     },
+    onPressVoiceNote: ({ id }) => setSelectedSnapId(id),
     secondary: {
       icon: 'pencil',
       label: t('browser.editNote'),
