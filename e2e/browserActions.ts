@@ -36,7 +36,7 @@ export async function openRecentPages(page: Page): Promise<void> {
 
 /** Submits `input` in the address bar and waits until its page has loaded. */
 export async function submitAddress(page: Page, input: string): Promise<void> {
-  const addressField = page.getByRole('searchbox', { name: 'Address' })
+  const addressField = page.getByRole('textbox', { name: 'Address' })
   await addressField.fill(input)
   await addressField.press('Enter')
   await expect(getButton(page, 'SNAP')).toBeVisible()

@@ -81,6 +81,15 @@ describe('a snap on another hash route', () => {
 })
 
 describe('a voice note', () => {
+  it('opens from its mic button without seeking the page', async () => {
+    const device = await renderDrawer()
+
+    await pressButton('Show voice note')
+
+    expect(getButton('Play')).toBeVisible()
+    expect(getCommands(device, 'seek')).toEqual([])
+  })
+
   it('pauses the page', async () => {
     const device = await renderDrawer()
     await pressButton(/^2:10/)
