@@ -1,18 +1,30 @@
 import { createRoot } from 'react-dom/client'
 import { App } from '../App'
 import { createDemoStorage } from './demo/createDemoStorage'
+import { createLargeLibraryStorage } from './demo/largeLibraryStorage'
 import { createPreviewServices } from './fakes/createPreviewServices'
-import { openPersistentStorage } from './fakes/storage'
+import { openPersistentStorage, type PreviewStorage } from './fakes/storage'
 import { Sidebar } from './Sidebar'
 
-const isDemo = new URLSearchParams(location.search).has('demo')
+const searchParams = new URLSearchParams(location.search)
+const isLargeLibrary = searchParams.has('projects') || searchParams.has('snaps')
+const isDemo = isLargeLibrary || searchParams.has('demo')
+
+function openStorage(): Promise<PreviewStorage> {
+  if (isLargeLibrary) {
+    return createLargeLibraryStorage(
+      Number(searchParams.get('projects')),
+      Number(searchParams.get('snaps'))
+    )
+  }
+  return isDemo ? createDemoStorage() : openPersistentStorage()
+}
+
 createRoot(document.getElementById('sidebar')!).render(
   <Sidebar isDemo={isDemo} />
 )
 
-const storage = isDemo
-  ? await createDemoStorage()
-  : await openPersistentStorage()
+const storage = await openStorage()
 createRoot(document.getElementById('app')!).render(
   <App services={createPreviewServices(storage)} />
 )

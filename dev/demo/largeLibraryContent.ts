@@ -42,7 +42,7 @@ export class ContentGenerator {
     const isWebPage = project.sourceType === 'web'
     return {
       id: createId(),
-      timeSec: this.getInteger(0, project.durationSec ?? 0),
+      timeSec: this.getInteger(0, Math.floor(project.durationSec ?? 0)),
       text: this.createText(this.getNoteLength()),
       voiceNote: this.getInteger(1, 100) <= 40 ? this.createVoiceNote() : null,
       pageUrl: isWebPage ? project.sourceUrl : null,

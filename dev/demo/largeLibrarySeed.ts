@@ -1,7 +1,7 @@
 import type { Repository } from '@/services/database/repository'
 import { SOURCE_TYPES, type Project, type ProjectInput } from '@/types/models'
 import { createId } from '@/utils/createId'
-import type { ContentGenerator } from './ContentGenerator'
+import type { ContentGenerator } from './largeLibraryContent'
 
 export const SNAPS_PER_PROJECT = 10
 export const LONG_TIMELINE_LENGTH = 1000
@@ -27,7 +27,7 @@ export function insertProject(
   )
 }
 
-/** Inserts an average of `SNAPS_PER_PROJECT` snaps for each project. Resolves with the project that has `LONG_TIMELINE_LENGTH` of them. */
+/** Inserts an average of `SNAPS_PER_PROJECT` snaps for each project. Resolves with the project that has up to `LONG_TIMELINE_LENGTH` of them. */
 export async function seedLibrary(
   repository: Repository,
   generator: ContentGenerator,
@@ -44,7 +44,8 @@ export async function seedLibrary(
   // The snaps of a project are spread over the table, which is the slowest layout to read.
   const snapCount = projectCount * SNAPS_PER_PROJECT
   for (let index = 0; index < snapCount; index++) {
-    const isInLongTimeline = index % (snapCount / LONG_TIMELINE_LENGTH) === 0
+    const isInLongTimeline =
+      index % Math.ceil(snapCount / LONG_TIMELINE_LENGTH) === 0
     const projectIndex = isInLongTimeline
       ? 0
       : generator.getInteger(1, projectCount - 1)
