@@ -22,15 +22,16 @@
         tools:node="remove" />
 
     <!--
-        dataExtractionRules: from Android 12, allowBackup does not apply to device transfer.
+        dataExtractionRules, fullBackupContent: the same rules, from and before Android 12.
         usesCleartextTraffic: a user's link, or any of its redirects, can be plain http.
         enableOnBackInvokedCallback: React Navigation does not support predictive back.
     -->
     <application
         android:name=".MainApplication"
-        android:allowBackup="false"
+        android:allowBackup="true"
         android:dataExtractionRules="@xml/data_extraction_rules"
         android:enableOnBackInvokedCallback="false"
+        android:fullBackupContent="@xml/backup_rules"
         android:icon="@mipmap/ic_launcher"
         android:label="@string/app_name"
         android:supportsRtl="true"

@@ -1,10 +1,15 @@
 <?xml version="1.0" encoding="utf-8"?>
-<!-- The diagnostics directory holds the install id, which must not reach a second phone. -->
+<!--
+    diagnostics holds the install id, which must not reach a second phone.
+    app_webview holds the cookies and storage of websites, which would also use the backup quota.
+-->
 <data-extraction-rules>
     <cloud-backup>
         <exclude domain="file" path="diagnostics" />
+        <exclude domain="root" path="app_webview" />
     </cloud-backup>
     <device-transfer>
         <exclude domain="file" path="diagnostics" />
+        <exclude domain="root" path="app_webview" />
     </device-transfer>
 </data-extraction-rules>
