@@ -1,19 +1,13 @@
-import RNFS, { type MkdirOptions } from 'react-native-fs'
+import RNFS from 'react-native-fs'
 import type { FileSystem } from '../storage'
 
 export function getAbsolutePath(path: string): string {
   return `${RNFS.DocumentDirectoryPath}/${path}`
 }
 
-export function createParentDirectory(
-  path: string,
-  options: MkdirOptions = {}
-): Promise<void> {
+export function createParentDirectory(path: string): Promise<void> {
   const absolutePath = getAbsolutePath(path)
-  return RNFS.mkdir(
-    absolutePath.slice(0, absolutePath.lastIndexOf('/')),
-    options
-  )
+  return RNFS.mkdir(absolutePath.slice(0, absolutePath.lastIndexOf('/')))
 }
 
 // The error code for a missing path differs by call and by platform, so each method calls `exists` first.

@@ -84,14 +84,12 @@ it.each([
   )
 })
 
-it('excludes the directory of the copy from iCloud backups', async () => {
+it('creates the directory of the copy', async () => {
   const file = await pickFile()
 
   await file.copyTo('imports/a.mp3')
 
-  expect(RNFS.mkdir).toHaveBeenCalledWith('/documents/imports', {
-    NSURLIsExcludedFromBackupKey: true,
-  })
+  expect(RNFS.mkdir).toHaveBeenCalledWith('/documents/imports')
 })
 
 it('releases access with the URI that the picker returned', async () => {

@@ -29,10 +29,7 @@ export async function pickMediaFile(): Promise<PickedFile | null> {
       mimeType: type,
       // `keepLocalCopy` must not replace this: after `open`, iOS moves the user's original.
       async copyTo(path) {
-        // Copies of up to 2 GB each would fill the user's iCloud storage.
-        await createParentDirectory(path, {
-          NSURLIsExcludedFromBackupKey: true,
-        })
+        await createParentDirectory(path)
         // react-native-fs does not decode a file URI, and a content URI must stay encoded.
         const source = uri.startsWith('file:') ? decodeURIComponent(uri) : uri
         await RNFS.copyFile(source, getAbsolutePath(path))

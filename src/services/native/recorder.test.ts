@@ -246,7 +246,7 @@ describe('joinSegments', () => {
   it('creates the output directory first', async () => {
     await createRecorder().joinSegments(['1.m4a'], 'recordings/a.m4a')
 
-    expect(RNFS.mkdir).toHaveBeenCalledWith('/documents/recordings', {})
+    expect(RNFS.mkdir).toHaveBeenCalledWith('/documents/recordings')
     expect(getCallOrder(RNFS.mkdir)).toBeLessThan(
       getCallOrder(concatAudioFiles)
     )
