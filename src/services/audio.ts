@@ -11,7 +11,7 @@ export type AudioInterruption =
 
 /** The iOS audio session and Android audio focus. */
 export interface AudioSession {
-  /** Applies `profile`, activates the session and requests audio focus. */
+  /** Applies `profile`, requests audio focus and activates the session. Rejects during a call. */
   activate(profile: AudioProfile): Promise<void>
   /** Abandons audio focus and deactivates the session. On iOS this stops the app's playback and recording. */
   deactivate(): Promise<void>

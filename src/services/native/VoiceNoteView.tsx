@@ -15,7 +15,7 @@ import {
 } from 'react-native-audio-api'
 import type { VoiceNoteViewProps } from '../audio'
 
-/** Orders `resume` and `close`, which run on a thread pool and share one engine on iOS. */
+/** Orders `resume` and `close`, which are asynchronous and share one engine on iOS. */
 const contextMutex = new Mutex()
 
 export function VoiceNoteView({

@@ -74,13 +74,20 @@ describe('activate', () => {
     }
   )
 
-  it('rejects without requesting focus when iOS refuses the session', async () => {
+  it('requests focus before the activation, which reports a refusal on Android', async () => {
+    await audioSession.activate(PLAYBACK_PROFILE)
+
+    expect(setAudioSessionActivity.mock.invocationCallOrder[0]).toBeGreaterThan(
+      observeAudioInterruptions.mock.invocationCallOrder[0]!
+    )
+  })
+
+  it('rejects when the system refuses the activation', async () => {
     rejectNextActivityChange('InsufficientPriority', 561017449)
 
     await expect(audioSession.activate(PLAYBACK_PROFILE)).rejects.toThrow(
       'InsufficientPriority'
     )
-    expect(observeAudioInterruptions).not.toHaveBeenCalled()
   })
 })
 

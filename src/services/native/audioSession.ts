@@ -34,14 +34,15 @@ function getSessionOptions({
   }
 }
 
-// On Android the session calls do nothing, and `observeAudioInterruptions` requests or abandons audio focus.
+// On Android, `observeAudioInterruptions` requests or abandons audio focus.
 export const audioSession: AudioSession = {
   async activate(profile) {
     AudioManager.setAudioSessionOptions(getSessionOptions(profile))
-    await AudioManager.setAudioSessionActivity(true)
     AudioManager.observeAudioInterruptions(
       profile.mixesWithPage ? 'gainTransientMayDuck' : 'gain'
     )
+    // On Android it rejects when the preceding focus request was refused: see patches/.
+    await AudioManager.setAudioSessionActivity(true)
   },
 
   async deactivate() {
