@@ -108,7 +108,7 @@ export function useLoadEvents(events: WebViewEvents): LoadEvents {
       if (url === requestedUrlRef.current) reportFailure('insecure', url)
     },
     onFileDownload({ nativeEvent: { downloadUrl } }) {
-      // With this handler, iOS cancels the response and keeps the current page, if there is one.
+      // Nothing is saved, and the current page stays, if there is one. For Android, see patches/.
       if (committedUrlRef.current === null)
         reportFailure('unknown', downloadUrl)
     },
