@@ -8,7 +8,7 @@ const DIRECTORY = 'diagnostics'
 export const diagnosticsStorage: DiagnosticsServices['diagnosticsStorage'] = {
   async openDatabase() {
     const absolutePath = getAbsolutePath(DIRECTORY)
-    // The option applies to iOS. On Android, data_extraction_rules.xml excludes the directory.
+    // The option applies to iOS. On Android, the backup rules in res/xml exclude the directory.
     await RNFS.mkdir(absolutePath, { NSURLIsExcludedFromBackupKey: true })
     return openSqlDatabase('queue.sqlite', absolutePath)
   },
