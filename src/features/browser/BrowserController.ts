@@ -29,6 +29,11 @@ function getFragment(url: string): string {
   return url.split('#')[1] ?? ''
 }
 
+/** An anchor within a page is not another recent page. */
+function removeAnchor(url: string): string {
+  return url.replace(/#.*/, '') + getHashRoute(url)
+}
+
 /** The navigation state of one Browser screen. */
 export class BrowserController {
   readonly store = createStore<BrowserState>(() => ({
@@ -160,7 +165,7 @@ export class BrowserController {
 
     this.store.setState({ address: url, lastLoadedUrl: url, page })
     this.runtime.repository.recentPages
-      .recordVisit(page)
+      .recordVisit({ url: removeAnchor(url), title: page.title })
       .catch(this.runtime.diagnostics.recordError)
     this.titleTimers.forEach(clearTimeout)
     this.titleTimers = TITLE_POLL_DELAYS_MS.map((delayMs) =>
@@ -180,7 +185,7 @@ export class BrowserController {
     if (title === page.title) return
     this.store.setState({ page: { ...page, title } })
     this.runtime.repository.recentPages
-      .updateTitle({ url, title })
+      .updateTitle({ url: removeAnchor(url), title })
       .catch(this.runtime.diagnostics.recordError)
   }
 

@@ -1,17 +1,11 @@
 import type { RecentPage } from '@/types/models'
 import { createId } from '@/utils/createId'
-import { getHashRoute } from '@/utils/url'
 import type { Connection } from './connection'
 
 const MAX_PAGE_COUNT = 500
 const NEWEST_FIRST = 'ORDER BY visitedAt DESC, rowid DESC'
 
 type PageInput = Pick<RecentPage, 'url' | 'title'>
-
-/** An anchor within a page is not another page. */
-function removeAnchor(url: string): string {
-  return url.replace(/#.*/, '') + getHashRoute(url)
-}
 
 export interface RecentPageRepository {
   /** Lists the newest visit first. */
@@ -37,7 +31,7 @@ export function createRecentPageRepository(
       connection.runTransaction(['recentPages'], async (execute) => {
         await execute(
           'REPLACE INTO recentPages (id, url, title, visitedAt) VALUES (?, ?, ?, ?)',
-          [createId(), removeAnchor(url), title, new Date().toISOString()]
+          [createId(), url, title, new Date().toISOString()]
         )
         await execute(
           `DELETE FROM recentPages WHERE id IN
@@ -49,7 +43,7 @@ export function createRecentPageRepository(
       connection.runStatement(
         ['recentPages'],
         'UPDATE recentPages SET title = ? WHERE url = ?',
-        [title, removeAnchor(url)]
+        [title, url]
       ),
 
     deleteById: (id) =>
