@@ -1,5 +1,5 @@
 import { Platform } from 'react-native'
-import { z } from 'zod'
+import { z } from 'zod/v3'
 import type { WebViewHandle } from '@/services/webView'
 import { MEDIA_KINDS } from '@/types/models'
 import { parseJson } from '@/utils/parseJson'

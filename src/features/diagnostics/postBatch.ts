@@ -1,8 +1,10 @@
-import { z } from 'zod'
+import { z } from 'zod/v3'
 
 const REQUEST_TIMEOUT_MS = 10_000
 
-const acknowledgementSchema = z.object({ acknowledgedSequence: z.number() })
+const acknowledgementSchema = z.object({
+  acknowledgedSequence: z.number().finite(),
+})
 
 /** Posts `body` and resolves with the sequence number that the server acknowledges. Rejects after any other outcome. */
 export async function postBatch(

@@ -1,5 +1,5 @@
 import { Mutex } from 'async-mutex'
-import { z } from 'zod'
+import { z } from 'zod/v3'
 import { createStore, type StoreApi } from 'zustand'
 import type { Diagnostics } from '@/features/diagnostics/diagnostics'
 import type { KeyValueStorage } from '@/services/storage'
@@ -14,7 +14,9 @@ const fractionSchema = z.number().min(0).max(1)
 
 /** Each field has its own default, so one invalid value does not reset the others. */
 const prefsSchema = z.object({
-  skipStepSec: z.literal(SKIP_STEPS_SEC).catch(15),
+  skipStepSec: z
+    .custom<SkipStepSec>((value) => SKIP_STEPS_SEC.includes(value))
+    .catch(15),
   snapButtonX: fractionSchema.catch(1),
   snapButtonY: fractionSchema.catch(1),
   diagnosticsEnabled: z.boolean().catch(false),
