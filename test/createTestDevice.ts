@@ -18,7 +18,7 @@ import { createFakeRecorder } from './fakes/recorder'
 import { createFakeView } from './fakes/view'
 
 /** The data that survives a relaunch. */
-async function createStorage() {
+export async function createStorage() {
   return {
     database: await createFakeDatabase(),
     diagnosticsDatabase: null as FakeDatabase | null,
@@ -27,12 +27,11 @@ async function createStorage() {
   }
 }
 
+export type TestStorage = Awaited<ReturnType<typeof createStorage>>
 export type TestDevice = Awaited<ReturnType<typeof createTestDevice>>
 
 /** Creates fake services. Passing another device's `storage` simulates a new process on that device. */
-export async function createTestDevice(
-  existingStorage?: Awaited<ReturnType<typeof createStorage>>
-) {
+export async function createTestDevice(existingStorage?: TestStorage) {
   const storage = existingStorage ?? (await createStorage())
   const connection = createFakeConnection()
   const videoHandle = {
