@@ -104,16 +104,27 @@ describe('Android project', () => {
   })
 
   it.each([
-    ['cloud-backup', 'data_extraction_rules.xml'],
-    ['device-transfer', 'data_extraction_rules.xml'],
-    ['full-backup-content', 'backup_rules.xml'],
-  ])('excludes only diagnostics and website data from %s', (tag, fileName) => {
-    expect(readXml(`${ANDROID_MAIN}/res/xml/${fileName}`)).toContain(
-      `<${tag}>` +
-        '<exclude domain="file" path="diagnostics" />' +
-        '<exclude domain="root" path="app_webview" />' +
-        `</${tag}>`
-    )
+    [
+      'cloud-backup',
+      'data_extraction_rules.xml',
+      ['diagnostics', 'app_webview', 'imports'],
+    ],
+    [
+      'device-transfer',
+      'data_extraction_rules.xml',
+      ['diagnostics', 'app_webview'],
+    ],
+    [
+      'full-backup-content',
+      'backup_rules.xml',
+      ['diagnostics', 'app_webview', 'imports'],
+    ],
+  ])('%s in %s excludes only %j', (tag, fileName, expectedPaths) => {
+    const rules = readXml(`${ANDROID_MAIN}/res/xml/${fileName}`).split(
+      `${tag}>`
+    )[1]!
+
+    expect(rules.match(/(?<=<exclude [^>]*path=")\w+/g)).toEqual(expectedPaths)
   })
 })
 
