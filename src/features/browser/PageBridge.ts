@@ -18,7 +18,7 @@ const text = z.string().max(MAX_MESSAGE_FIELD_LENGTH)
 /** Some live streams report Unix time as their position. */
 const timeSec = z.number().min(0).max(1e10)
 
-const messageSchema: z.ZodType<PageMessage> = z.discriminatedUnion('type', [
+const messageSchema = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('time'),
     requestId,
@@ -36,7 +36,7 @@ const messageSchema: z.ZodType<PageMessage> = z.discriminatedUnion('type', [
   }),
   z.object({ type: z.literal('title'), requestId, title: text }),
   z.object({ type: z.literal('refresh') }),
-])
+]) satisfies z.ZodType<PageMessage, z.ZodTypeDef, unknown>
 
 type Reply<Type> = Extract<PageMessage, { type: Type }>
 
