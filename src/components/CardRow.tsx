@@ -8,6 +8,7 @@ type CardRowProps = {
   icon: IconName
   iconColor?: ColorName
   title: string
+  titleColor?: ColorName
   hasTopDivider?: boolean
   /** Shown at the end of the row. */
   children?: ReactNode
@@ -17,6 +18,7 @@ export function CardRow({
   icon,
   iconColor = 'foregroundMuted',
   title,
+  titleColor,
   hasTopDivider,
   children,
 }: CardRowProps): ReactNode {
@@ -24,7 +26,9 @@ export function CardRow({
     <View style={styles.row}>
       {hasTopDivider && <View style={styles.divider} />}
       <Icon name={icon} color={iconColor} />
-      <ThemedText style={styles.title}>{title}</ThemedText>
+      <ThemedText color={titleColor} style={styles.title}>
+        {title}
+      </ThemedText>
       {children}
     </View>
   )

@@ -1,27 +1,21 @@
 import type { ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 import { t } from '@/i18n'
 import { Button } from './Button'
 import { SheetBody } from './SheetBody'
 import { useSheet } from './SheetHost'
-import { spacing } from './theme'
-import { ThemedText } from './ThemedText'
+import { SheetMessage, type SheetMessageProps } from './SheetMessage'
 
-type ConfirmationSheetProps = {
-  illustration?: ReactNode
-  title: string
-  message: string
+type ConfirmationSheetProps = SheetMessageProps & {
   confirmLabel: string
   onConfirm: () => void
 }
 
 /** Asks before a destructive action. Pass it to `openSheet`. */
 export function ConfirmationSheet({
-  illustration,
-  title,
-  message,
   confirmLabel,
   onConfirm,
+  ...messageProps
 }: ConfirmationSheetProps): ReactNode {
   const { closeSheet } = useSheet()
 
@@ -49,21 +43,11 @@ export function ConfirmationSheet({
         </>
       }
     >
-      {illustration && <View style={styles.illustration}>{illustration}</View>}
-      <View style={styles.question}>
-        <ThemedText role="heading" variant="title" isCentered>
-          {title}
-        </ThemedText>
-        <ThemedText color="foregroundMuted" isCentered>
-          {message}
-        </ThemedText>
-      </View>
+      <SheetMessage {...messageProps} />
     </SheetBody>
   )
 }
 
 const styles = StyleSheet.create({
-  illustration: { marginTop: spacing.lg, alignItems: 'center' },
-  question: { paddingVertical: spacing.sm, gap: spacing.sm },
   button: { flex: 1 },
 })

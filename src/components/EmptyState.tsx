@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
-import { Icon, type IconName } from './Icon'
-import { colors, radii, spacing } from './theme'
+import type { IconName } from './Icon'
+import { IconBadge } from './IconBadge'
+import { spacing } from './theme'
 import { ThemedText } from './ThemedText'
 
 type EmptyStateProps = {
@@ -30,11 +31,7 @@ export function EmptyState({
       contentContainerStyle={styles.content}
     >
       {illustration}
-      {icon && (
-        <View style={styles.iconBadge}>
-          <Icon name={icon} size={26} color="foregroundMuted" />
-        </View>
-      )}
+      {icon && <IconBadge icon={icon} style={styles.iconBadge} />}
       <ThemedText role="heading" variant="title" isCentered>
         {title}
       </ThemedText>
@@ -65,15 +62,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.sm,
   },
-  iconBadge: {
-    width: 60,
-    height: 60,
-    marginBottom: spacing.md,
-    borderRadius: radii.round,
-    backgroundColor: colors.surfaceRaised,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  iconBadge: { marginBottom: spacing.md },
   message: { maxWidth: 310 },
   actions: { width: 240, marginTop: spacing.lg, gap: spacing.md },
 })

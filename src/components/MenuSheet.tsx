@@ -35,6 +35,7 @@ export function MenuSheet({ title, items }: MenuSheetProps): ReactNode {
               icon={icon}
               iconColor={isDestructive ? 'danger' : undefined}
               title={label}
+              titleColor={isDestructive ? 'danger' : undefined}
               hasTopDivider={index > 0}
             />
           </Touchable>

@@ -19,13 +19,13 @@ export function SectionHeader({
       <ThemedText
         role="heading"
         variant="section"
-        color="foregroundSubtle"
+        color="foregroundMuted"
         style={styles.title}
       >
         {title}
       </ThemedText>
       {detail !== undefined && (
-        <ThemedText variant="caption" color="foregroundSubtle" isTabular>
+        <ThemedText variant="caption" color="foregroundMuted" isTabular>
           {detail}
         </ThemedText>
       )}

@@ -6,6 +6,8 @@ export const colors = {
   surfaceRaised: '#22252D',
   border: '#2B2F38',
   track: '#3A3F4B',
+  /** The unplayed bars of a voice note, with a contrast of 3:1 on every surface. */
+  waveform: '#6E7584',
   foreground: '#F4F5F7',
   foregroundMuted: '#AEB4C0',
   foregroundSubtle: '#8A91A0',
@@ -48,6 +50,8 @@ export const sizes = {
   touchTarget: 44,
   button: 52,
   snapButton: 60,
+  /** The tallest text field that fits in a sheet above the landscape keyboard. */
+  landscapeSheetField: 60,
   maxContentWidth: 640,
 } as const
 

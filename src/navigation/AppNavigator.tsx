@@ -1,8 +1,6 @@
-import { DarkTheme, NavigationContainer } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import type { ReactNode } from 'react'
 import { Keyboard } from 'react-native'
-import { colors } from '@/components/theme'
 import { playerTransitionListeners } from '@/features/playback/videoFrame'
 import { useRuntime } from '@/features/runtime/RuntimeContext'
 import { BrowserScreen } from '@/screens/BrowserScreen'
@@ -18,58 +16,50 @@ import type { RouteParams } from './routes'
 
 const Stack = createNativeStackNavigator<RouteParams>()
 
-const navigationTheme = {
-  ...DarkTheme,
-  colors: { ...DarkTheme.colors, background: colors.background },
-}
-
 /** From iOS 26 a swipe anywhere navigates back, which competes with the scrubber, swipeable rows and the mini player. */
 const edgeSwipeOptions = { fullScreenGestureEnabled: false }
 
 export function AppNavigator(): ReactNode {
   const { diagnostics } = useRuntime()
   return (
-    <NavigationContainer theme={navigationTheme}>
-      <Stack.Navigator
-        screenOptions={{ headerShown: false }}
-        screenListeners={({ route }) => ({
-          focus: () =>
-            diagnostics.track('screen_viewed', { screen: route.name }),
-        })}
-      >
-        <Stack.Screen name="Home" component={HomeScreen} />
-        <Stack.Screen
-          name="Player"
-          component={PlayerScreen}
-          listeners={playerTransitionListeners}
-          options={edgeSwipeOptions}
-        />
-        <Stack.Screen name="NoteDetail" component={NoteDetailScreen} />
-        <Stack.Screen
-          name="Library"
-          component={LibraryScreen}
-          listeners={{ blur: () => Keyboard.dismiss() }}
-          options={edgeSwipeOptions}
-        />
-        <Stack.Screen
-          name="Project"
-          component={ProjectScreen}
-          options={edgeSwipeOptions}
-        />
-        <Stack.Screen
-          name="Browser"
-          component={BrowserScreen}
-          // In a browser an edge swipe means the previous page, so it must not close the screen.
-          options={{ gestureEnabled: false }}
-        />
-        <Stack.Screen
-          name="RecentPages"
-          component={RecentPagesScreen}
-          options={edgeSwipeOptions}
-        />
-        <Stack.Screen name="Settings" component={SettingsScreen} />
-        <Stack.Screen name="CollectedData" component={CollectedDataScreen} />
-      </Stack.Navigator>
-    </NavigationContainer>
+    <Stack.Navigator
+      screenOptions={{ headerShown: false }}
+      screenListeners={({ route }) => ({
+        focus: () => diagnostics.track('screen_viewed', { screen: route.name }),
+      })}
+    >
+      <Stack.Screen name="Home" component={HomeScreen} />
+      <Stack.Screen
+        name="Player"
+        component={PlayerScreen}
+        listeners={playerTransitionListeners}
+        options={edgeSwipeOptions}
+      />
+      <Stack.Screen name="NoteDetail" component={NoteDetailScreen} />
+      <Stack.Screen
+        name="Library"
+        component={LibraryScreen}
+        listeners={{ blur: () => Keyboard.dismiss() }}
+        options={edgeSwipeOptions}
+      />
+      <Stack.Screen
+        name="Project"
+        component={ProjectScreen}
+        options={edgeSwipeOptions}
+      />
+      <Stack.Screen
+        name="Browser"
+        component={BrowserScreen}
+        // In a browser an edge swipe means the previous page, so it must not close the screen.
+        options={{ gestureEnabled: false }}
+      />
+      <Stack.Screen
+        name="RecentPages"
+        component={RecentPagesScreen}
+        options={edgeSwipeOptions}
+      />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="CollectedData" component={CollectedDataScreen} />
+    </Stack.Navigator>
   )
 }

@@ -1,6 +1,8 @@
+import { DarkTheme, NavigationContainer } from '@react-navigation/native'
 import { QueryClientProvider } from '@tanstack/react-query'
 import { useEffect, type ReactNode } from 'react'
 import { SheetHost } from '@/components/SheetHost'
+import { colors } from '@/components/theme'
 import { showToast } from '@/components/Toast'
 import { ImportHost } from '@/features/imports/ImportHost'
 import { PlaybackHost } from '@/features/playback/PlaybackHost'
@@ -9,6 +11,11 @@ import type { Runtime } from '@/features/runtime/runtime'
 import { RuntimeProvider } from '@/features/runtime/RuntimeContext'
 import { RecordingPanel } from '@/features/snaps/RecordingPanel'
 import { AppNavigator } from './AppNavigator'
+
+const navigationTheme = {
+  ...DarkTheme,
+  colors: { ...DarkTheme.colors, background: colors.background },
+}
 
 type AppShellProps = { runtime: Runtime }
 
@@ -34,14 +41,16 @@ export function AppShell({ runtime }: AppShellProps): ReactNode {
   return (
     <RuntimeProvider value={runtime}>
       <QueryClientProvider client={queryClient}>
-        <RecordingPanel>
-          <ImportHost>
-            <SheetHost>
-              <AppNavigator />
-              <PlaybackHost />
-            </SheetHost>
-          </ImportHost>
-        </RecordingPanel>
+        <NavigationContainer theme={navigationTheme}>
+          <RecordingPanel>
+            <ImportHost>
+              <SheetHost>
+                <AppNavigator />
+                <PlaybackHost />
+              </SheetHost>
+            </ImportHost>
+          </RecordingPanel>
+        </NavigationContainer>
       </QueryClientProvider>
     </RuntimeProvider>
   )

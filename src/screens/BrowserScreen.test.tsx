@@ -28,7 +28,7 @@ describe('opening', () => {
   it('shows an empty state without recent pages', async () => {
     await renderStartPage()
 
-    expect(screen.getByText(/^Search or enter an address/)).toBeVisible()
+    expect(screen.getByText(/^Open a page, play something/)).toBeVisible()
   })
 
   it('opens a recent page from the start page', async () => {

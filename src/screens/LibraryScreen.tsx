@@ -5,6 +5,7 @@ import { Screen } from '@/components/Screen'
 import { ScreenHeader } from '@/components/ScreenHeader'
 import { TextField } from '@/components/TextField'
 import { spacing } from '@/components/theme'
+import { useIsNarrow } from '@/components/useIsNarrow'
 import { MiniPlayer } from '@/features/playback/MiniPlayer'
 import { getSearchTerms } from '@/features/search/getSearchTerms'
 import { t } from '@/i18n'
@@ -12,6 +13,7 @@ import { ProjectList } from './library/components/ProjectList'
 import { SearchResultList } from './library/components/SearchResultList'
 
 export function LibraryScreen(): ReactNode {
+  const isNarrow = useIsNarrow()
   const [query, setQuery] = useState('')
   const terms = getSearchTerms(query)
 
@@ -31,7 +33,7 @@ export function LibraryScreen(): ReactNode {
       <TextField
         icon="search"
         label={t('library.search')}
-        placeholder={t('library.search')}
+        placeholder={isNarrow ? t('library.shortSearch') : t('library.search')}
         enterKeyHint="search"
         autoCapitalize="none"
         autoCorrect={false}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 import { ConfirmationSheet } from '@/components/ConfirmationSheet'
 import { EmptyState } from '@/components/EmptyState'
+import { IconBadge } from '@/components/IconBadge'
 import { Screen } from '@/components/Screen'
 import { ScreenHeader } from '@/components/ScreenHeader'
 import { useSheet } from '@/components/SheetHost'
@@ -30,6 +31,7 @@ export function RecentPagesScreen({
   function confirmClearing(): void {
     openSheet(
       <ConfirmationSheet
+        illustration={<IconBadge icon="history" isDanger />}
         title={t('recentPages.clear.title')}
         message={t('recentPages.clear.message')}
         confirmLabel={t('recentPages.clear.button')}

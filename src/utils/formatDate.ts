@@ -39,9 +39,10 @@ export function formatAge(isoDate: string, context?: DateContext): string {
   return t('dates.hoursAgo', { hours: Math.floor(minutes / 60) })
 }
 
+/** Returns the wording for the middle of a sentence, such as "today at 9:12". */
 export function formatDayAndTime(isoDate: string): string {
   return t('dates.dayAndTime', {
-    day: formatDay(isoDate),
+    day: formatDay(isoDate, 'inline'),
     time: formatClockTime(isoDate),
   })
 }

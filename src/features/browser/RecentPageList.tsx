@@ -7,6 +7,7 @@ import { SwipeActionRow } from '@/components/SwipeActionRow'
 import { spacing } from '@/components/theme'
 import { ThemedText } from '@/components/ThemedText'
 import { Touchable } from '@/components/Touchable'
+import { useIsNarrow } from '@/components/useIsNarrow'
 import { ProjectArtwork } from '@/features/projects/ProjectArtwork'
 import { useRuntime } from '@/features/runtime/RuntimeContext'
 import { useStorageErrorHandler } from '@/features/runtime/useStorageErrorHandler'
@@ -54,6 +55,7 @@ function RecentPageRow({
 }: RecentPageRowProps): ReactNode {
   const { repository, diagnostics } = useRuntime()
   const handleStorageError = useStorageErrorHandler()
+  const isNarrow = useIsNarrow()
   const visitTime = isToday(visitedAt)
     ? formatClockTime(visitedAt)
     : formatDay(visitedAt)
@@ -84,7 +86,7 @@ function RecentPageRow({
             size={40}
           />
           <View style={styles.body}>
-            <ThemedText variant="bodyStrong" numberOfLines={1}>
+            <ThemedText variant="bodyStrong" numberOfLines={isNarrow ? 2 : 1}>
               {title}
             </ThemedText>
             <ThemedText

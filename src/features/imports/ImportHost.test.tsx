@@ -62,7 +62,7 @@ it('shows nothing when the picker is cancelled', async () => {
 it('shows the size of the copy as progress', async () => {
   await startImport(await renderApp())
 
-  expect(screen.getByText('5 MB of 20 MB')).toBeVisible()
+  expect(screen.getByText('5 of 20 MB')).toBeVisible()
   expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 25 })
 })
 
@@ -95,6 +95,19 @@ it.each<[string, PickedFileOptions]>([
   await startImport(await renderApp(), options)
 
   expect(screen.getByText(message)).toBeVisible()
+})
+
+it('plays the file that is chosen after a refusal', async () => {
+  const device = await renderApp()
+  await startImport(device, { sizeBytes: 0 })
+  device.services.pickMediaFile.mockResolvedValue(
+    createPickedFile(device, { name: 'second.mp3' })
+  )
+
+  await pressButton('Choose another file')
+  await finishCopy()
+
+  expect(screen.getByRole('heading', { name: 'second' })).toBeVisible()
 })
 
 it('does not start playback when the import finishes in the background', async () => {
@@ -145,7 +158,7 @@ describe('after the sheet is dismissed', () => {
 
     await pressButton('Import file')
 
-    expect(screen.getByText('5 MB of 20 MB')).toBeVisible()
+    expect(screen.getByText('5 of 20 MB')).toBeVisible()
     expect(device.services.pickMediaFile).toHaveBeenCalledTimes(1)
   })
 })

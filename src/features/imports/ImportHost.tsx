@@ -2,8 +2,6 @@ import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 import { BottomSheet } from '@/components/BottomSheet'
-import { Button } from '@/components/Button'
-import { Notice } from '@/components/Notice'
 import { ProgressBar } from '@/components/ProgressBar'
 import { SheetBackground } from '@/components/SheetBackground'
 import { SheetBody } from '@/components/SheetBody'
@@ -13,7 +11,8 @@ import { ProjectArtwork } from '@/features/projects/ProjectArtwork'
 import { useRuntime } from '@/features/runtime/RuntimeContext'
 import { t } from '@/i18n'
 import type { ProjectInput } from '@/types/models'
-import { formatSize } from '@/utils/formatSize'
+import { formatSize, formatSizeProgress } from '@/utils/formatSize'
+import { ImportFailureSheet } from './ImportFailureSheet'
 import { MediaProbe } from './MediaProbe'
 
 type ImportHostProps = { children: ReactNode }
@@ -26,21 +25,7 @@ export function ImportHost({ children }: ImportHostProps): ReactNode {
   )
 
   const progress = job && <ImportProgress {...job} copiedBytes={copiedBytes} />
-  const refusal = failure && (
-    <SheetBody>
-      <Notice
-        tone="danger"
-        icon="file-x"
-        title={t('imports.failed')}
-        message={t(`imports.failures.${failure}`)}
-      />
-      <Button
-        variant="secondary"
-        label={t('common.close')}
-        onPress={() => imports.dismissSheet()}
-      />
-    </SheetBody>
-  )
+  const refusal = failure && <ImportFailureSheet failure={failure} />
 
   return (
     <>
@@ -66,7 +51,6 @@ function ImportProgress({
   sizeBytes,
   copiedBytes,
 }: ImportProgressProps): ReactNode {
-  const copied = formatSize(copiedBytes)
   return (
     <SheetBody title={t('imports.title')}>
       <View style={styles.file}>
@@ -77,8 +61,8 @@ function ImportProgress({
           </ThemedText>
           <ThemedText variant="caption" color="foregroundSubtle" isTabular>
             {sizeBytes
-              ? t('imports.progress', { copied, total: formatSize(sizeBytes) })
-              : t('imports.copied', { copied })}
+              ? formatSizeProgress(copiedBytes, sizeBytes)
+              : t('imports.copied', { copied: formatSize(copiedBytes) })}
           </ThemedText>
         </View>
       </View>

@@ -73,8 +73,8 @@ export function MiniPlayer(): ReactNode {
       <SnapPulse style={styles.snapButton}>
         <IconButton
           icon="bookmark-plus"
-          color="onAccent"
-          background="accent"
+          color={isReady ? 'onAccent' : 'foreground'}
+          background={isReady ? 'accent' : 'track'}
           label={t('common.snap')}
           disabled={!isReady}
           onPress={() => snapPanel.createSnap(playback)}
@@ -134,6 +134,8 @@ const styles = StyleSheet.create({
     paddingRight: 10,
     borderRadius: radii.card,
     backgroundColor: colors.surfaceRaised,
+    // Fades the list that scrolls behind the top edge.
+    boxShadow: `0 -8px 12px ${colors.background}`,
     flexDirection: 'row',
     alignItems: 'center',
     overflow: 'hidden',

@@ -5,6 +5,7 @@ import { ProgressBar } from '@/components/ProgressBar'
 import { spacing } from '@/components/theme'
 import { ThemedText } from '@/components/ThemedText'
 import { Touchable, type TouchableProps } from '@/components/Touchable'
+import { useIsNarrow } from '@/components/useIsNarrow'
 import { t } from '@/i18n'
 import type { ProjectSummary } from '@/types/models'
 import { formatAge } from '@/utils/formatDate'
@@ -19,6 +20,7 @@ export function ProjectRow({
   ...touchableProps
 }: ProjectRowProps): ReactNode {
   const { title, snapCount, updatedAt, durationSec, lastPositionSec } = project
+  const isNarrow = useIsNarrow()
   const summary = t('project.summary', {
     count: snapCount,
     age: formatAge(updatedAt),
@@ -32,7 +34,11 @@ export function ProjectRow({
     >
       <ProjectArtwork project={project} size={52} />
       <View style={styles.body}>
-        <ThemedText variant="bodyStrong" numberOfLines={1}>
+        <ThemedText
+          variant="bodyStrong"
+          numberOfLines={isNarrow ? 2 : 1}
+          style={styles.title}
+        >
           {title}
         </ThemedText>
         <View style={styles.details}>
@@ -65,6 +71,8 @@ const styles = StyleSheet.create({
     gap: 14,
   },
   body: { flex: 1, gap: 3 },
+  // Keeps a right-to-left title next to its artwork.
+  title: { alignSelf: 'flex-start' },
   details: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   summary: { flexShrink: 1 },
   progress: { flex: 1, minWidth: 24, maxWidth: 44 },

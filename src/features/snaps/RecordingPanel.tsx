@@ -5,6 +5,8 @@ import { BottomSheet } from '@/components/BottomSheet'
 import { Button } from '@/components/Button'
 import { SheetBackground } from '@/components/SheetBackground'
 import { SheetBody } from '@/components/SheetBody'
+import { sizes } from '@/components/theme'
+import { useIsLandscape } from '@/components/useIsLandscape'
 import { useRuntime } from '@/features/runtime/RuntimeContext'
 import { VoiceNoteEditor } from '@/features/voiceNotes/VoiceNoteEditor'
 import { t } from '@/i18n'
@@ -23,6 +25,7 @@ type RecordingPanelProps = {
 export function RecordingPanel({ children }: RecordingPanelProps): ReactNode {
   const { snapPanel } = useRuntime()
   const { editor, target } = useStore(snapPanel.store)
+  const isLandscape = useIsLandscape()
   const [unguardedSnapId, setUnguardedSnapId] = useState<string>()
   const isGuarded = editor !== null && editor.snap.id !== unguardedSnapId
 
@@ -70,7 +73,7 @@ export function RecordingPanel({ children }: RecordingPanelProps): ReactNode {
             />
             <NoteTextField
               editor={editor}
-              height={102}
+              height={isLandscape ? sizes.landscapeSheetField : 102}
               background="surfaceRaised"
             />
           </SheetBody>

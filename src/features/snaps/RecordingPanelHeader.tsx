@@ -40,11 +40,10 @@ export function RecordingPanelHeader({
             <Icon name="check" size={14} color="foregroundSubtle" />
           )}
           <ThemedText
-            numberOfLines={1}
             isCompact
             variant="caption"
             color="foregroundSubtle"
-            style={styles.summary}
+            style={styles.statusText}
           >
             {saveStatus === 'saved' ? savedMessage : t(`note.${saveStatus}`)}
           </ThemedText>
@@ -70,6 +69,7 @@ export function RecordingPanelHeader({
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  summary: { flex: 1 },
+  summary: { flex: 1, marginRight: -spacing.sm },
   status: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  statusText: { flex: 1 },
 })

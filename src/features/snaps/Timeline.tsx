@@ -1,10 +1,10 @@
 import type { UseQueryResult } from '@tanstack/react-query'
 import type { ReactElement, ReactNode } from 'react'
 import { FlatList, StyleSheet } from 'react-native'
+import { Notice } from '@/components/Notice'
 import { QueryFallback } from '@/components/QueryFallback'
 import { SectionHeader } from '@/components/SectionHeader'
 import { spacing } from '@/components/theme'
-import { ThemedText } from '@/components/ThemedText'
 import { t } from '@/i18n'
 import type { TimelineEntry } from '@/types/models'
 import { TimelineRow, type TimelineActions } from './TimelineRow'
@@ -55,13 +55,13 @@ export function Timeline({
       }
       ListEmptyComponent={
         entries ? (
-          <ThemedText
-            variant="row"
-            color="foregroundMuted"
-            style={styles.emptyMessage}
-          >
-            {emptyMessage}
-          </ThemedText>
+          <Notice
+            tone="neutral"
+            icon="bookmark-plus"
+            title={t('timeline.empty')}
+            message={emptyMessage}
+            style={styles.emptyNotice}
+          />
         ) : (
           <QueryFallback query={query} />
         )
@@ -73,8 +73,5 @@ export function Timeline({
 
 const styles = StyleSheet.create({
   content: { paddingBottom: spacing.screen },
-  emptyMessage: {
-    paddingHorizontal: spacing.screen,
-    paddingVertical: spacing.xs,
-  },
+  emptyNotice: { marginHorizontal: spacing.screen },
 })

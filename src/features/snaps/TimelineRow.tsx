@@ -116,5 +116,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
   },
-  preview: { flex: 1 },
+  preview: { flex: 1, minWidth: 0 },
 })

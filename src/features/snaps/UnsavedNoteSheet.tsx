@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react'
 import { ConfirmationSheet } from '@/components/ConfirmationSheet'
+import { IconBadge } from '@/components/IconBadge'
 import { t } from '@/i18n'
 
 type UnsavedNoteSheetProps = { onConfirm: () => void }
@@ -10,6 +11,7 @@ export function UnsavedNoteSheet({
 }: UnsavedNoteSheetProps): ReactNode {
   return (
     <ConfirmationSheet
+      illustration={<IconBadge icon="triangle-alert" isDanger />}
       title={t('note.leave.title')}
       message={t('note.leave.message')}
       confirmLabel={t('note.leave.confirm')}

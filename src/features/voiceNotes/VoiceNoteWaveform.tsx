@@ -43,7 +43,7 @@ export function VoiceNoteWaveform({
         <WaveformBars
           levels={bars.slice(playedCount)}
           height={sizes.touchTarget}
-          color="track"
+          color="waveform"
         />
       </View>
     </GestureDetector>

@@ -4,7 +4,9 @@ import { Button } from '@/components/Button'
 import { Notice } from '@/components/Notice'
 import { QueryFallback } from '@/components/QueryFallback'
 import { SheetBody } from '@/components/SheetBody'
+import { sizes } from '@/components/theme'
 import { ThemedText } from '@/components/ThemedText'
+import { useIsLandscape } from '@/components/useIsLandscape'
 import { NoteTextField } from '@/features/snaps/NoteTextField'
 import { useSnapWithProject } from '@/features/snaps/queries'
 import { SaveFailureNotice } from '@/features/snaps/SaveFailureNotice'
@@ -47,6 +49,7 @@ function NoteForm({
   onDone,
 }: NoteFormProps): ReactNode {
   const editor = useSnapEditor(snap, project)
+  const isLandscape = useIsLandscape()
   const isReadOnly = useIsNoteReadOnly(project.sourceType)
   useImperativeHandle(editorRef, () => editor, [editor])
 
@@ -79,9 +82,9 @@ function NoteForm({
       ) : (
         <NoteTextField
           editor={editor}
-          height={130}
+          height={isLandscape ? sizes.landscapeSheetField : 130}
           background="surfaceRaised"
-          showsSaveStatus
+          showsSaveStatus={!isLandscape}
         />
       )}
     </SheetBody>

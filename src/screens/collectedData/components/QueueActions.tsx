@@ -2,9 +2,9 @@ import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Button } from '@/components/Button'
 import { ConfirmationSheet } from '@/components/ConfirmationSheet'
-import { Icon } from '@/components/Icon'
+import { IconBadge } from '@/components/IconBadge'
 import { useSheet } from '@/components/SheetHost'
-import { colors, radii, spacing } from '@/components/theme'
+import { spacing } from '@/components/theme'
 import type { QueuedEvent } from '@/features/diagnostics/EventQueue'
 import { serializeBatch } from '@/features/diagnostics/serializeBatch'
 import { useRuntime } from '@/features/runtime/RuntimeContext'
@@ -23,11 +23,7 @@ export function QueueActions({ events }: QueueActionsProps): ReactNode {
   function confirmDeletion(): void {
     openSheet(
       <ConfirmationSheet
-        illustration={
-          <View style={styles.badge}>
-            <Icon name="trash-2" size={26} color="danger" />
-          </View>
-        }
+        illustration={<IconBadge icon="trash-2" isDanger />}
         title={t('diagnostics.delete.title')}
         message={t('diagnostics.delete.message')}
         confirmLabel={t('common.delete')}
@@ -66,14 +62,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     flexDirection: 'row',
     gap: spacing.md,
-  },
-  badge: {
-    width: 60,
-    height: 60,
-    borderRadius: radii.card,
-    backgroundColor: colors.dangerSurface,
-    alignItems: 'center',
-    justifyContent: 'center',
   },
   button: { flex: 1, paddingHorizontal: spacing.sm },
 })

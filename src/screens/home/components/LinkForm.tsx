@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native'
 import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react'
 import { Keyboard, StyleSheet, View } from 'react-native'
-import { useSafeAreaFrame } from 'react-native-safe-area-context'
 import { Button } from '@/components/Button'
 import { IconButton } from '@/components/IconButton'
 import { TextField } from '@/components/TextField'
 import { colors, spacing } from '@/components/theme'
 import { ThemedText } from '@/components/ThemedText'
+import { useIsNarrow } from '@/components/useIsNarrow'
 import {
   resolveMediaLink,
   type LinkResolution,
@@ -22,7 +22,7 @@ export function LinkForm(): ReactNode {
   const navigation = useNavigation<AppNavigation>()
   const openSource = useOpenSource()
   const handleStorageError = useStorageErrorHandler()
-  const isNarrow = useSafeAreaFrame().width < 360
+  const isNarrow = useIsNarrow()
   const [input, setInput] = useState('')
   const [isResolving, setIsResolving] = useState(false)
   const [resolution, setResolution] = useState<LinkResolution>()

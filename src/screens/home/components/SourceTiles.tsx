@@ -5,20 +5,13 @@ import { Icon, type IconName } from '@/components/Icon'
 import { colors, radii, spacing } from '@/components/theme'
 import { ThemedText } from '@/components/ThemedText'
 import { Touchable } from '@/components/Touchable'
-import { useOpenSource } from '@/features/projects/useOpenSource'
-import { useRuntime } from '@/features/runtime/RuntimeContext'
+import { useImportFile } from '@/features/imports/useImportFile'
 import { t } from '@/i18n'
 import type { AppNavigation } from '@/navigation/routes'
 
 export function SourceTiles(): ReactNode {
-  const { imports } = useRuntime()
   const navigation = useNavigation<AppNavigation>()
-  const openSource = useOpenSource()
-
-  async function importFile(): Promise<void> {
-    const project = await imports.importFile()
-    if (project) await openSource(project)
-  }
+  const importFile = useImportFile()
 
   return (
     <View style={styles.tiles}>
@@ -79,6 +72,7 @@ const styles = StyleSheet.create({
   tile: {
     flex: 1,
     padding: spacing.lg,
+    paddingRight: spacing.sm,
     borderRadius: radii.card,
     backgroundColor: colors.surface,
   },

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import type { ReactNode } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
+import { useSafeAreaFrame } from 'react-native-safe-area-context'
 import { Button } from '@/components/Button'
 import { FormScrollView } from '@/components/FormScrollView'
 import { IconButton } from '@/components/IconButton'
@@ -38,6 +39,8 @@ export function NoteDetail({ snap, project }: NoteDetailProps): ReactNode {
   const shareText = useShareText()
   const editor = useSnapEditor(snap, project)
   const isLandscape = useIsLandscape()
+  // A fifth of the screen fits above the keyboard in both orientations.
+  const fieldHeight = Math.round(useSafeAreaFrame().height / 5)
   const isReadOnly = useIsNoteReadOnly(project.sourceType)
   const isMediaLoaded = usePlaybackState(
     ({ media, loadStatus }) =>
@@ -83,12 +86,14 @@ export function NoteDetail({ snap, project }: NoteDetailProps): ReactNode {
     )
   }
 
+  const canJump = !isReadOnly || isMediaLoaded
   const summary = <NoteSummary snap={snap} project={project} />
   const jumpButton = (
     <Button
+      variant={canJump ? 'primary' : 'secondary'}
       icon="play"
       label={t('note.jump')}
-      disabled={isReadOnly && !isMediaLoaded}
+      disabled={!canJump}
       onPress={jumpToMoment}
       style={styles.jumpButton}
     />
@@ -133,13 +138,13 @@ export function NoteDetail({ snap, project }: NoteDetailProps): ReactNode {
               <VoiceNoteSection editor={editor} />
               <SectionHeader title={t('note.textNote')} />
               <View style={styles.textNote}>
+                <SaveFailureNotice editor={editor} />
                 <NoteTextField
                   editor={editor}
-                  height={isLandscape ? 72 : 170}
+                  height={fieldHeight}
                   background="surface"
                   showsSaveStatus
                 />
-                <SaveFailureNotice editor={editor} />
               </View>
             </>
           )}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import { spacing } from '@/components/theme'
 import { ThemedText } from '@/components/ThemedText'
 import { ProjectArtwork } from '@/features/projects/ProjectArtwork'
+import { t } from '@/i18n'
 import type { Project, Snap } from '@/types/models'
 import { formatDayAndTime } from '@/utils/formatDate'
 import { formatTime } from '@/utils/formatTime'
@@ -22,7 +23,9 @@ export function NoteSummary({ snap, project }: NoteSummaryProps): ReactNode {
             {project.title}
           </ThemedText>
           <ThemedText variant="caption" color="foregroundMuted">
-            {formatDayAndTime(snap.createdAt)}
+            {t('note.savedAt', {
+              dayAndTime: formatDayAndTime(snap.createdAt),
+            })}
           </ThemedText>
         </View>
       </View>

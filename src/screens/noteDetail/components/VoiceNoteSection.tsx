@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 import { Card } from '@/components/Card'
 import { ConfirmationSheet } from '@/components/ConfirmationSheet'
+import { IconBadge } from '@/components/IconBadge'
 import { SectionHeader } from '@/components/SectionHeader'
 import { useSheet } from '@/components/SheetHost'
 import { TextButton } from '@/components/TextButton'
@@ -30,6 +31,9 @@ export function VoiceNoteSection({ editor }: VoiceNoteSectionProps): ReactNode {
   ): void {
     openSheet(
       <ConfirmationSheet
+        illustration={
+          <IconBadge icon={change === 'replace' ? 'mic' : 'trash-2'} isDanger />
+        }
         title={t(`voiceNote.${change}.title`)}
         message={t(`voiceNote.${change}.message`)}
         confirmLabel={t(`voiceNote.${change}.confirm`)}

@@ -106,7 +106,7 @@ export function MediaFailureNotice({
 }
 
 const styles = StyleSheet.create({
-  slot: { maxHeight: 280 },
+  slot: { maxHeight: 280, marginBottom: spacing.md },
   compactSlot: { maxHeight: 190 },
   notice: { marginHorizontal: spacing.screen },
   action: { alignSelf: 'center', marginTop: -spacing.screen },

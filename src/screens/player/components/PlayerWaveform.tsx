@@ -118,7 +118,9 @@ export function PlayerWaveform({
           height={height}
         />
       </View>
-      <PlaybackStatusBadge />
+      <View style={styles.barArea}>
+        <PlaybackStatusBadge />
+      </View>
     </View>
   )
 }
@@ -152,6 +154,7 @@ const styles = StyleSheet.create({
   container: { flex: 1, overflow: 'hidden' },
   upcoming: { ...StyleSheet.absoluteFill, opacity: 0.24 },
   played: { ...StyleSheet.absoluteFill, right: '50%', overflow: 'hidden' },
+  barArea: { flex: 1, marginTop: MARKER_LABEL_HEIGHT },
   tile: { position: 'absolute', top: MARKER_LABEL_HEIGHT },
   playhead: {
     position: 'absolute',

@@ -23,6 +23,26 @@ const RAIL_TOP = 25
 const RAIL_HEIGHT = 4
 const THUMB_SIZE = 14
 const MARKER_SIZE = 5
+const MIN_MARKER_PITCH = MARKER_SIZE + 2
+
+/** Omits a marker that would touch the previous one, so that many snaps do not merge into a line. */
+function getMarkerOffsets(
+  entries: TimelineEntry[],
+  durationSec: number,
+  width: number
+): number[] {
+  const offsets: number[] = []
+  for (const { timeSec } of entries) {
+    const offset = clamp(
+      (timeSec / durationSec) * width,
+      MARKER_SIZE / 2,
+      width - MARKER_SIZE
+    )
+    const previousOffset = offsets.at(-1) ?? -Infinity
+    if (offset - previousOffset >= MIN_MARKER_PITCH) offsets.push(offset)
+  }
+  return offsets
+}
 
 type ScrubberTrackProps = {
   /** Infinity when it is not known. */
@@ -83,17 +103,7 @@ export const ScrubberTrack = memo(function ScrubberTrack({
     return { transform: [{ translateX: clamp(fraction, 0, 1) * width }] }
   })
 
-  const markerOffsets = new Set(
-    entries.map(({ timeSec }) =>
-      Math.round(
-        clamp(
-          (timeSec / durationSec) * width,
-          MARKER_SIZE / 2,
-          width - MARKER_SIZE
-        )
-      )
-    )
-  )
+  const markerOffsets = getMarkerOffsets(entries, durationSec, width)
   const progressColor = {
     backgroundColor: isEnabled ? colors.foreground : colors.foregroundSubtle,
   }

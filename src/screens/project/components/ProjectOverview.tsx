@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import { Button } from '@/components/Button'
 import { spacing } from '@/components/theme'
 import { ThemedText } from '@/components/ThemedText'
+import { useIsLandscape } from '@/components/useIsLandscape'
 import { ProjectArtwork } from '@/features/projects/ProjectArtwork'
 import { SourceLabel } from '@/features/projects/SourceLabel'
 import { useOpenSource } from '@/features/projects/useOpenSource'
@@ -17,13 +18,14 @@ type ProjectOverviewProps = { project: Project }
 export function ProjectOverview({ project }: ProjectOverviewProps): ReactNode {
   const openSource = useOpenSource()
   const { shareNotes } = useProjectActions()
+  const isLandscape = useIsLandscape()
   const age = formatAge(project.updatedAt, 'inline')
 
   return (
-    <View style={styles.overview}>
-      <View style={styles.summary}>
-        <ProjectArtwork project={project} size={96} />
-        <View style={styles.titles}>
+    <View style={[styles.overview, isLandscape && styles.columns]}>
+      <View style={[styles.summary, isLandscape && styles.fill]}>
+        <ProjectArtwork project={project} size={isLandscape ? 72 : 96} />
+        <View style={styles.fill}>
           <ThemedText
             role="heading"
             variant="title"
@@ -69,8 +71,9 @@ const styles = StyleSheet.create({
     gap: spacing.screen,
   },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  titles: { flex: 1 },
+  columns: { flexDirection: 'row', alignItems: 'center' },
+  fill: { flex: 1 },
   title: { marginBottom: spacing.xs },
   buttons: { flexDirection: 'row', gap: spacing.md },
-  openButton: { flex: 1 },
+  openButton: { flexGrow: 1 },
 })
