@@ -111,4 +111,9 @@
   #sidebar {
     display: block;
   }
+
+  /* Centres the dialog on the phone: half of the sidebar and its gap. */
+  #share-sheet {
+    translate: -240px;
+  }
 }

@@ -1,6 +1,8 @@
 import { createRoot } from 'react-dom/client'
 import { App } from '../App'
 import { createDemoStorage } from './demo/createDemoStorage'
+import { DEMO_PROJECTS } from './demo/demoProjects'
+import { EXTREME_PROJECTS } from './demo/extremeProjects'
 import { createLargeLibraryStorage } from './demo/largeLibraryStorage'
 import { createPreviewServices } from './fakes/createPreviewServices'
 import { openPersistentStorage, type PreviewStorage } from './fakes/storage'
@@ -17,7 +19,9 @@ function openStorage(): Promise<PreviewStorage> {
       Number(searchParams.get('snaps'))
     )
   }
-  return isDemo ? createDemoStorage() : openPersistentStorage()
+  if (searchParams.get('demo') === 'extremes')
+    return createDemoStorage(EXTREME_PROJECTS)
+  return isDemo ? createDemoStorage(DEMO_PROJECTS) : openPersistentStorage()
 }
 
 createRoot(document.getElementById('sidebar')!).render(

@@ -22,6 +22,9 @@ export const VOICE_NOTE: Sample = {
   durationSec: 14,
 }
 
+/** The demo's podcasts have URLs at this origin. The preview plays `EPISODE` for them and never requests it. */
+export const PODCAST_ORIGIN = 'https://podcasts.example.org'
+
 export type SamplePage = { url: string; title: string }
 
 export const VIDEO_PAGE: SamplePage = {

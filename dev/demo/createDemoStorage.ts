@@ -6,7 +6,7 @@ import { createId } from '@/utils/createId'
 import type { FileStore } from '../fakes/fileStore'
 import { createMemoryStorage, type PreviewStorage } from '../fakes/storage'
 import { VOICE_NOTE, type Sample } from '../samples'
-import { DEMO_PROJECTS, type DemoProject } from './demoProjects'
+import type { DemoProject } from './demoProjects'
 import { DEMO_RECENT_PAGES, type DemoRecentPage } from './demoRecentPages'
 import { VOICE_NOTE_LEVELS } from './voiceNoteLevels'
 
@@ -64,7 +64,7 @@ async function seedProject(
     title,
     sourceType,
     sourceKey,
-    sourceUrl: sourceType === 'file' ? null : (page ?? sample).url,
+    sourceUrl: sourceType === 'file' ? null : (page?.url ?? sourceKey),
     mediaKind: sample.mediaKind,
     durationSec: sample.durationSec,
   }
@@ -101,7 +101,9 @@ async function seedRecentPage(
   ])
 }
 
-export async function createDemoStorage(): Promise<PreviewStorage> {
+export async function createDemoStorage(
+  projects: DemoProject[]
+): Promise<PreviewStorage> {
   const storage = createMemoryStorage()
   const database = storage.openNotesDatabase()
   const context: SeedContext = {
@@ -110,7 +112,7 @@ export async function createDemoStorage(): Promise<PreviewStorage> {
     fileStore: storage.fileStore,
     voiceNoteBlob: await fetchSample(VOICE_NOTE),
   }
-  for (const project of DEMO_PROJECTS) await seedProject(context, project)
+  for (const project of projects) await seedProject(context, project)
   for (const page of DEMO_RECENT_PAGES) await seedRecentPage(context, page)
   return storage
 }

@@ -5,6 +5,7 @@ import {
   AUDIO_PAGE,
   EPISODE,
   LECTURE,
+  PODCAST_ORIGIN,
   VIDEO_PAGE,
   type Sample,
   type SamplePage,
@@ -15,7 +16,7 @@ type DemoSnap = { timeSec: number; text?: string; hasVoiceNote?: boolean }
 export type DemoProject = {
   title: string
   sourceType: SourceType
-  /** Identifies the project and selects its artwork. A URL here is never requested. */
+  /** Identifies the project and selects its artwork. */
   sourceKey: string
   /** The page of a web project. */
   page?: SamplePage
@@ -41,7 +42,7 @@ export const DEMO_PROJECTS: DemoProject[] = [
   {
     title: 'How memory really works',
     sourceType: 'url',
-    sourceKey: 'https://podcasts.example.org/episodes/18/memory.mp3',
+    sourceKey: `${PODCAST_ORIGIN}/episodes/18/memory.mp3`,
     sample: EPISODE,
     lastPositionSec: 118,
     timeSinceUpdate: { minutes: 12 },
@@ -109,7 +110,7 @@ export const DEMO_PROJECTS: DemoProject[] = [
   {
     title: 'Pricing your first product',
     sourceType: 'url',
-    sourceKey: 'https://podcasts.example.org/episodes/12/pricing.mp3',
+    sourceKey: `${PODCAST_ORIGIN}/episodes/12/pricing.mp3`,
     sample: EPISODE,
     lastPositionSec: 34,
     timeSinceUpdate: { days: 11, hours: 5 },

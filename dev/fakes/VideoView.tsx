@@ -8,6 +8,7 @@ import {
   type SyntheticEvent,
 } from 'react'
 import type { MediaFailure, VideoViewProps } from '@/services/video'
+import { EPISODE, PODCAST_ORIGIN } from '../samples'
 
 type VideoEvent = SyntheticEvent<HTMLVideoElement>
 
@@ -39,6 +40,7 @@ export function VideoView({
   onError,
 }: VideoViewProps): ReactElement {
   const videoRef = useRef<HTMLVideoElement>(null)
+  const mediaUrl = uri.startsWith(`${PODCAST_ORIGIN}/`) ? EPISODE.url : uri
 
   useImperativeHandle(ref, () => {
     const video = videoRef.current!
@@ -85,7 +87,7 @@ export function VideoView({
   return (
     <video
       ref={videoRef}
-      src={uri}
+      src={mediaUrl}
       preload="auto"
       playsInline
       style={videoStyle}
@@ -97,7 +99,7 @@ export function VideoView({
       onPause={handlePlayingChange}
       onEnded={() => onEnd()}
       onError={async () => {
-        const failure = await classifyFailure(uri)
+        const failure = await classifyFailure(mediaUrl)
         // An unmounted view must not report its failure as the next source's.
         if (videoRef.current) onError(failure)
       }}
