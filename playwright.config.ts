@@ -2,16 +2,18 @@ import path from 'node:path'
 import { defineConfig } from '@playwright/test'
 import { CHROMIUM_ARGS, findChromiumPath } from './e2e/chromium'
 
-// The port also names the output directory, so concurrent runs share no files.
 const port = Number(process.env.E2E_PORT ?? 4180)
-const outputDirectory = path.join(__dirname, 'build', `e2e-${port}`)
+const outputDirectory = path.join(__dirname, 'build', 'e2e')
 const previewDirectory = path.join(outputDirectory, 'preview')
 const baseURL = `http://127.0.0.1:${port}`
 
 export default defineConfig({
   testDir: 'e2e',
   outputDir: path.join(outputDirectory, 'results'),
-  projects: [{ name: 'e2e', testMatch: '**/*.spec.ts' }],
+  projects: [
+    { name: 'e2e', testMatch: '**/*.spec.ts' },
+    { name: 'screenshots', testMatch: '**/*.screenshots.ts' },
+  ],
   forbidOnly: Boolean(process.env.CI),
   fullyParallel: true,
   retries: 0,

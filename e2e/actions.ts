@@ -25,6 +25,15 @@ export async function playLink(page: Page, path: string): Promise<void> {
   await expectPlaybackToAdvance(page)
 }
 
+export async function pickFile(
+  page: Page,
+  file: { name: string; mimeType: string; buffer: Buffer }
+): Promise<void> {
+  const fileChooser = page.waitForEvent('filechooser')
+  await getButton(page, 'Import file').click()
+  await (await fileChooser).setFiles(file)
+}
+
 export async function openProject(page: Page, title: string): Promise<void> {
   await page.getByRole('button', { name: `${title},` }).click()
 }

@@ -1,7 +1,12 @@
 import { readFileSync } from 'node:fs'
 import path from 'node:path'
-import type { Page } from '@playwright/test'
-import { openProject, pausePlayback, saveSnap, tapSnap } from '../actions'
+import {
+  openProject,
+  pausePlayback,
+  pickFile,
+  saveSnap,
+  tapSnap,
+} from '../actions'
 import { expect, test } from '../fixtures'
 import { getButton, getHeading, getScrubber, getSheet } from '../locators'
 import {
@@ -22,15 +27,6 @@ function padMp4(mp4: Buffer, sizeBytes: number): Buffer {
   freeBox.writeUInt32BE(freeBox.length)
   freeBox.write('free', 4)
   return Buffer.concat([mp4, freeBox])
-}
-
-async function pickFile(
-  page: Page,
-  file: { name: string; mimeType: string; buffer: Buffer }
-): Promise<void> {
-  const fileChooser = page.waitForEvent('filechooser')
-  await getButton(page, 'Import file').click()
-  await (await fileChooser).setFiles(file)
 }
 
 test('acceptance 6: an imported 20 MB MP4 plays offline and seeks to its snaps', async ({
