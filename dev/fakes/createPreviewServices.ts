@@ -1,5 +1,6 @@
 import { fetchHeaders } from '@/services/fetchHeaders'
 import type { Services } from '@/services/services'
+import type { SqlDatabase } from '@/services/storage'
 import { audioSession } from './audioSession'
 import { diagnosticsServices } from './diagnostics'
 import { createFileSystem } from './fileSystem'
@@ -12,10 +13,21 @@ import { VideoView } from './VideoView'
 import { VoiceNoteView } from './VoiceNoteView'
 import { WebView } from './webView/WebView'
 
+/** Runs each statement in a later task. op-sqlite uses its own thread, so a statement never extends its caller's task. */
+function deferStatements(database: SqlDatabase): SqlDatabase {
+  return {
+    ...database,
+    async execute(sql, params) {
+      await new Promise((resolve) => setTimeout(resolve))
+      return database.execute(sql, params)
+    },
+  }
+}
+
 export function createPreviewServices(storage: PreviewStorage): Services {
   return {
     ...diagnosticsServices,
-    openNotesDatabase: storage.openNotesDatabase,
+    openNotesDatabase: () => deferStatements(storage.openNotesDatabase()),
     keyValueStorage: storage.keyValueStorage,
     fileSystem: createFileSystem(storage.fileStore),
     addConnectionListener(listener) {
