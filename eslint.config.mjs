@@ -32,6 +32,12 @@ const NATIVE_IMPORTS = {
   message: 'Only src/services/native may import this. Use an injected service.',
 }
 
+const WHOLE_LIBRARY_IMPORTS = {
+  regex: '^(zod|date-fns)$',
+  message:
+    'Metro removes no unused code. Import zod/v3 or date-fns/<function>.',
+}
+
 /** Forbids `files` to import the `src` directories named in `layers`. */
 function restrictImports(files, layers, { allowNative = false } = {}) {
   const layerImports = layers.map((layer) => ({
@@ -40,6 +46,7 @@ function restrictImports(files, layers, { allowNative = false } = {}) {
   }))
   const patterns = [
     TOOLING_IMPORTS,
+    WHOLE_LIBRARY_IMPORTS,
     ...(allowNative ? [] : [NATIVE_IMPORTS]),
     ...layerImports,
   ]

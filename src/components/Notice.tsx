@@ -4,6 +4,7 @@ import { Icon, type IconName } from './Icon'
 import { TextButton } from './TextButton'
 import { colors, radii, spacing, type ColorName } from './theme'
 import { ThemedText } from './ThemedText'
+import { useAnnouncement } from './useAnnouncement'
 
 const TONES = {
   neutral: { background: 'surface', icon: 'accent' },
@@ -29,11 +30,10 @@ export function Notice({
   style,
 }: NoticeProps): ReactNode {
   const backgroundColor = colors[TONES[tone].background]
+  useAnnouncement(tone === 'neutral' ? undefined : `${title}. ${message ?? ''}`)
+
   return (
-    <View
-      aria-live="polite"
-      style={[styles.notice, { backgroundColor }, style]}
-    >
+    <View style={[styles.notice, { backgroundColor }, style]}>
       <Icon name={icon} size={22} color={TONES[tone].icon} />
       <View style={styles.body}>
         <ThemedText variant="bodyStrong">{title}</ThemedText>

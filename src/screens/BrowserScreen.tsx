@@ -45,11 +45,16 @@ export function BrowserScreen({
     () => browser.goBack()
   )
 
+  function showNotes(): void {
+    browser.bridge.sendCommand({ type: 'blur' })
+    openDrawer()
+  }
+
   const toolbar = address !== null && (
     <BrowserToolbar
       browser={browser}
       snapCount={timelineQuery.data?.length ?? 0}
-      onOpenNotes={openDrawer}
+      onOpenNotes={showNotes}
     />
   )
 

@@ -93,6 +93,20 @@ it.each([
   expect(getRowTitles()).toEqual([expectedTitle, PAGE_TITLE])
 })
 
+it('ignores a title that is read while the next page loads', async () => {
+  const device = await renderBrowserScreen()
+  await advanceTime(300)
+  await runAction(() => device.webView.getProps().onLoadProgress(0.1))
+  await replyToRequest(device, 'readTitle', {
+    type: 'title',
+    title: 'Next page',
+  })
+
+  await pressButton('Recent pages')
+
+  expect(getRowTitles()).toEqual([PAGE_TITLE])
+})
+
 it('omits a page that failed to load', async () => {
   await emitPageFailure(await renderBrowserScreen(), 'network', OTHER_PAGE_URL)
 

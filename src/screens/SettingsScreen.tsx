@@ -95,6 +95,14 @@ export function SettingsScreen({
             </ThemedText>
           </CardRow>
         </Card>
+        <ThemedText
+          selectable
+          variant="caption"
+          color="foregroundSubtle"
+          style={styles.footnote}
+        >
+          {t('settings.ffmpegNotice')}
+        </ThemedText>
       </ScrollView>
     </Screen>
   )

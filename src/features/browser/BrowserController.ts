@@ -169,12 +169,14 @@ export class BrowserController {
       .catch(this.runtime.diagnostics.recordError)
     this.titleTimers.forEach(clearTimeout)
     this.titleTimers = TITLE_POLL_DELAYS_MS.map((delayMs) =>
-      setTimeout(
-        async () =>
-          this.updateTitle(url, await this.bridge.readTitle(TITLE_TIMEOUT_MS)),
-        delayMs
-      )
+      setTimeout(() => this.pollTitle(url), delayMs)
     )
+  }
+
+  private async pollTitle(url: string): Promise<void> {
+    const title = await this.bridge.readTitle(TITLE_TIMEOUT_MS)
+    // During a load, the reply can come from the next document before the web view reports its URL.
+    if (this.state.loadFraction === 1) this.updateTitle(url, title)
   }
 
   /** `reportedTitle` is null when it is unknown, and empty when the page has no title. */

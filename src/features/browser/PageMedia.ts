@@ -47,6 +47,7 @@ export class PageMedia implements SnapTarget {
     if (!pageAtTap) throw new Error('captureMoment requires a loaded page')
 
     this.store.setState({ isCapturing: true })
+    this.bridge.sendCommand({ type: 'blur' })
     const reply = await this.bridge.sendRequest(
       (requestId) => ({ type: 'capture', requestId, tapTimeMs: Date.now() }),
       'time',

@@ -10,6 +10,8 @@ export type PageCommand =
   | { type: 'seek'; requestId: number; timeSec: number }
   | { type: 'readTitle'; requestId: number }
   | { type: 'cancelSeek' }
+  /** Hides the page's keyboard, which `Keyboard.dismiss` does not reach and which would cover a sheet. */
+  | { type: 'blur' }
   | { type: 'pause' }
   /** Resumes the element that `pause` paused, or else the one that `capture` selects. */
   | { type: 'play' }

@@ -1,5 +1,5 @@
-import { useState, type ReactNode } from 'react'
-import { StyleSheet } from 'react-native'
+import { useEffect, useRef, useState, type ReactNode } from 'react'
+import { StyleSheet, type TextInput } from 'react-native'
 import { Button } from '@/components/Button'
 import { SheetBody } from '@/components/SheetBody'
 import { useSheet } from '@/components/SheetHost'
@@ -18,8 +18,12 @@ export function RenameProjectSheet({
   const { repository, playback, diagnostics } = useRuntime()
   const { closeSheet } = useSheet()
   const handleStorageError = useStorageErrorHandler()
+  const inputRef = useRef<TextInput>(null)
   const [input, setInput] = useState(project.title)
   const title = input.replace(/\s+/g, ' ').trim()
+
+  // iOS applies `selectTextOnFocus` for the `focus` command, but not for `autoFocus`.
+  useEffect(() => inputRef.current?.focus(), [])
 
   async function saveTitle(): Promise<void> {
     if (title === '') return
@@ -55,7 +59,8 @@ export function RenameProjectSheet({
       <TextField
         label={t('project.name')}
         placeholder={t('project.namePlaceholder')}
-        autoFocus
+
+        ref={inputRef}
         selectTextOnFocus
         enterKeyHint="done"
         maxLength={MAX_TITLE_LENGTH}

@@ -24,7 +24,7 @@ type VoiceRecorderState = {
   hasSignal: boolean
 }
 
-/** Android does not refuse a recording during a call or with the microphone toggled off. It delivers zeros. */
+/** Android delivers zeros while the microphone is toggled off or another app holds it. */
 export function isInputSilenced(state: VoiceRecorderState): boolean {
   return !state.hasSignal && state.elapsedSec >= SILENCE_WARNING_SEC
 }

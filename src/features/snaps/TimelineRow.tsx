@@ -49,7 +49,11 @@ export const TimelineRow = memo(function TimelineRow({
   if (preview && hasVoiceNote) labelParts.push(t('note.voiceNote'))
 
   return (
-    <View style={[styles.container, isActive && styles.activeContainer]}>
+    // Android drops the corner radius of a flattened view that later gains a background.
+    <View
+      collapsable={false}
+      style={[styles.container, isActive && styles.activeContainer]}
+    >
       <View style={styles.row}>
         <Touchable
           label={labelParts.join(', ')}

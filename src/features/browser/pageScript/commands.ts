@@ -70,6 +70,10 @@ export function runCommand(command: PageCommand): void {
         title: truncateField(document.title),
       })
       break
+    case 'blur':
+      if (document.activeElement instanceof HTMLElement)
+        document.activeElement.blur()
+      break
     case 'pause':
       playbackQueue = playbackQueue.then(pausePlayback)
       break

@@ -51,7 +51,9 @@ function dragButton(translationX: number, translationY: number) {
 
 async function expectButtonOffset({ x, y }: { x: number; y: number }) {
   await advanceTime(FRAME_DURATION_MS)
-  expect(getButton('SNAP').props.jestAnimatedStyle.value).toEqual({
+  expect(
+    screen.getByTestId('snap-position').props.jestAnimatedStyle.value
+  ).toEqual({
     transform: [{ translateX: x }, { translateY: y }, { scale: 1 }],
   })
 }

@@ -122,40 +122,46 @@ export function FloatingSnapButton({
       style={[styles.area, width === 0 && styles.unmeasuredArea]}
       onLayout={onLayout}
     >
-      <GestureDetector gesture={gesture}>
-        <Animated.View
-          accessible
-          role="button"
-          aria-label={t('common.snap')}
-          aria-busy={isCapturing}
-          accessibilityActions={[
-            { name: 'activate' },
-            { name: 'move', label: t('browser.moveButton') },
-          ]}
-          onAccessibilityAction={handleAccessibilityAction}
-          // iOS sends no `activate` for a double tap. Without this handler it simulates a touch, which begins the drag.
-          onAccessibilityTap={createSnap}
-          style={[styles.frame, positionStyle]}
-        >
-          <SnapPulse style={styles.button}>
-            {isCapturing ? (
-              <ActivityIndicator
-                color={colors.onAccent}
-                style={styles.indicator}
-              />
-            ) : (
-              <Icon name="bookmark-plus" size={22} color="onAccent" />
-            )}
-            <ThemedText
-              variant="section"
-              color="onAccent"
-              allowFontScaling={false}
-            >
-              {t('common.snap')}
-            </ThemedText>
-          </SnapPulse>
-        </Animated.View>
-      </GestureDetector>
+      {/* The detector's native frame does not follow a transformed child, so the transform is outside it. */}
+      <Animated.View
+        testID="snap-position"
+        style={[styles.frame, positionStyle]}
+      >
+        <GestureDetector gesture={gesture}>
+          <View
+            accessible
+            role="button"
+            aria-label={t('common.snap')}
+            aria-busy={isCapturing}
+            accessibilityActions={[
+              { name: 'activate' },
+              { name: 'move', label: t('browser.moveButton') },
+            ]}
+            onAccessibilityAction={handleAccessibilityAction}
+            // iOS sends no `activate` for a double tap. Without this handler it simulates a touch, which begins the drag.
+            onAccessibilityTap={createSnap}
+            style={styles.frame}
+          >
+            <SnapPulse style={styles.button}>
+              {isCapturing ? (
+                <ActivityIndicator
+                  color={colors.onAccent}
+                  style={styles.indicator}
+                />
+              ) : (
+                <Icon name="bookmark-plus" size={22} color="onAccent" />
+              )}
+              <ThemedText
+                variant="section"
+                color="onAccent"
+                allowFontScaling={false}
+              >
+                {t('common.snap')}
+              </ThemedText>
+            </SnapPulse>
+          </View>
+        </GestureDetector>
+      </Animated.View>
     </View>
   )
 }

@@ -80,6 +80,12 @@ describe('a snap on another hash route', () => {
   })
 })
 
+it("hides the page's keyboard when it opens", async () => {
+  const device = await renderDrawer()
+
+  expect(getCommands(device, 'blur')).toHaveLength(1)
+})
+
 describe('a voice note', () => {
   it('opens from its mic button without seeking the page', async () => {
     const device = await renderDrawer()

@@ -6,6 +6,7 @@ import { IconButton } from '@/components/IconButton'
 import { TextField } from '@/components/TextField'
 import { colors, spacing } from '@/components/theme'
 import { ThemedText } from '@/components/ThemedText'
+import { useAnnouncement } from '@/components/useAnnouncement'
 import { useIsNarrow } from '@/components/useIsNarrow'
 import {
   resolveMediaLink,
@@ -80,6 +81,9 @@ export function LinkForm(): ReactNode {
     navigation.navigate('Browser', { url })
   }
 
+  const failureMessage =
+    resolution?.failure && t(`home.linkFailures.${resolution.failure}`)
+  useAnnouncement(failureMessage)
   const pageUrl =
     resolution?.failure === 'webPage' ? resolution.link?.address : undefined
 
@@ -110,14 +114,14 @@ export function LinkForm(): ReactNode {
           />
         }
       />
-      {resolution?.failure && (
+      {failureMessage && (
         <ThemedText
           role="alert"
           variant="detail"
           color={pageUrl === undefined ? 'danger' : 'foregroundMuted'}
           style={styles.failure}
         >
-          {t(`home.linkFailures.${resolution.failure}`)}
+          {failureMessage}
         </ThemedText>
       )}
       {pageUrl !== undefined && (

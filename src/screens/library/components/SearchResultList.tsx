@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react'
+import { useDeferredValue, useEffect, type ReactNode } from 'react'
 import { SectionList } from 'react-native'
 import { EmptyState } from '@/components/EmptyState'
 import { QueryFallback } from '@/components/QueryFallback'
@@ -18,7 +18,8 @@ type SearchResultListProps = { terms: string[] }
 export function SearchResultList({ terms }: SearchResultListProps): ReactNode {
   const { diagnostics } = useRuntime()
   const query = useSearchResults(terms)
-  const results = query.data
+  // A deferred render yields to the next key.
+  const results = useDeferredValue(query.data)
 
   // One event for each search, because an event for each keystroke would reveal the length of the query.
   useEffect(() => diagnostics.track('library_searched', {}), [diagnostics])

@@ -8,6 +8,7 @@ export const sectionListProps = {
   keyboardDismissMode: 'on-drag',
   keyboardShouldPersistTaps: 'handled',
   initialNumToRender: 12,
+  maxToRenderPerBatch: 4,
   windowSize: 5,
   contentContainerStyle: { paddingBottom: spacing.md },
   renderSectionHeader: ({

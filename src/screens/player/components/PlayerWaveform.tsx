@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react'
+import { memo, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Animated, {
   useAnimatedStyle,
@@ -127,7 +127,10 @@ export function PlayerWaveform({
 
 type SnapMarkerProps = { timeSec: number; hasLabel: boolean }
 
-function SnapMarker({ timeSec, hasLabel }: SnapMarkerProps): ReactNode {
+const SnapMarker = memo(function SnapMarker({
+  timeSec,
+  hasLabel,
+}: SnapMarkerProps): ReactNode {
   return (
     <View
       style={[
@@ -148,7 +151,7 @@ function SnapMarker({ timeSec, hasLabel }: SnapMarkerProps): ReactNode {
       <View style={styles.markerLine} />
     </View>
   )
-}
+})
 
 const styles = StyleSheet.create({
   container: { flex: 1, overflow: 'hidden' },

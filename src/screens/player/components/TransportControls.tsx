@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react'
+import { memo, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Icon } from '@/components/Icon'
 import { PlayPauseButton } from '@/components/PlayPauseButton'
@@ -15,7 +15,7 @@ import { useRuntime } from '@/features/runtime/RuntimeContext'
 import { t } from '@/i18n'
 import { OptionPill } from './OptionPill'
 
-export function TransportControls(): ReactNode {
+export const TransportControls = memo(function TransportControls(): ReactNode {
   const { playback } = useRuntime()
   const isPlaying = usePlaybackState(isPlayRequested)
   const loadStatus = usePlaybackState((state) => state.loadStatus)
@@ -54,7 +54,7 @@ export function TransportControls(): ReactNode {
       />
     </View>
   )
-}
+})
 
 type SkipButtonProps = { offsetSec: number; isDisabled: boolean }
 
