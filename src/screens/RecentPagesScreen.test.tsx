@@ -9,7 +9,7 @@ import {
   replyToRequest,
   runAccessibilityAction,
 } from '../../test/browser'
-import { advanceTime, pressButton } from '../../test/renderApp'
+import { advanceTime, pressButton, runAction } from '../../test/renderApp'
 import { pressAndConfirm } from '../../test/usageEvents/pressAndConfirm'
 
 /** Visits `PAGE_TITLE`, "Blues" and "Swing", in that order. */

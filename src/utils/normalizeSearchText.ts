@@ -36,3 +36,7 @@ export function normalizeSearchText(text: string): string {
     .replace(REPLACEMENT_PATTERN, (match) => REPLACEMENTS[match] ?? match)
     .replace(/\s+/g, ' ')
 }
+
+export function getDistinctWords(text: string): string[] {
+  return [...new Set(normalizeSearchText(text).split(' ').filter(Boolean))]
+}

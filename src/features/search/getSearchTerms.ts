@@ -1,10 +1,9 @@
-import { normalizeSearchText } from '@/utils/normalizeSearchText'
+import { getDistinctWords } from '@/utils/normalizeSearchText'
 
 /** Keeps a pasted paragraph within SQLite's limit on expression depth. */
 const MAX_TERM_COUNT = 50
 
 /** Splits `query` into normalized words. A result must contain all of them, in any order. */
 export function getSearchTerms(query: string): string[] {
-  const words = normalizeSearchText(query).split(' ').filter(Boolean)
-  return [...new Set(words)].slice(0, MAX_TERM_COUNT)
+  return getDistinctWords(query).slice(0, MAX_TERM_COUNT)
 }

@@ -6,7 +6,7 @@ import type {
   SnapInput,
   TimelineEntry,
 } from '@/types/models'
-import { normalizeSearchText } from '@/utils/normalizeSearchText'
+import { getDistinctWords } from '@/utils/normalizeSearchText'
 import type { SqlValue } from '../storage'
 import type { Connection, Execute } from './connection'
 import { matchAllTerms } from './matchAllTerms'
@@ -44,7 +44,8 @@ const NOTE_COLUMNS =
 function getNoteValues({ text, voiceNote }: Note): SqlValue[] {
   return [
     text,
-    normalizeSearchText(text),
+    // A search term is one word, so a repeated word would only lengthen the scan.
+    getDistinctWords(text).join(' '),
     voiceNote && voiceNote.audioPath,
     voiceNote && voiceNote.audioDurationSec,
     voiceNote && JSON.stringify(voiceNote.audioLevels),
