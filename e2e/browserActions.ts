@@ -34,13 +34,22 @@ export async function openRecentPages(page: Page): Promise<void> {
   await expect(getHeading(page, 'Recent pages')).toBeVisible()
 }
 
+async function waitForPageLoad(page: Page): Promise<void> {
+  await expect(getButton(page, 'SNAP')).toBeVisible()
+  await expect(page.getByRole('progressbar')).toBeHidden()
+}
+
 /** Submits `input` in the address bar and waits until its page has loaded. */
 export async function submitAddress(page: Page, input: string): Promise<void> {
   const addressField = page.getByRole('textbox', { name: 'Address' })
   await addressField.fill(input)
   await addressField.press('Enter')
-  await expect(getButton(page, 'SNAP')).toBeVisible()
-  await expect(page.getByRole('progressbar')).toBeHidden()
+  await waitForPageLoad(page)
+}
+
+export async function reloadWebPage(page: Page): Promise<void> {
+  await getButton(page, 'Reload').click()
+  await waitForPageLoad(page)
 }
 
 /** Loads `path`, which is relative to the preview's origin. */

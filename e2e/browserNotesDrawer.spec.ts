@@ -4,6 +4,7 @@ import {
   expectPageVideoToPlayFrom,
   getPageVideo,
   openBrowser,
+  reloadWebPage,
   snapPageVideo,
   visitPage,
 } from './browserActions'
@@ -25,7 +26,7 @@ test.beforeEach(
 test('a row of the Notes drawer seeks the page to its time', async ({
   page,
 }) => {
-  await getButton(page, 'Reload').click()
+  await reloadWebPage(page)
   await expect(getPageVideo(page)).toHaveJSProperty('currentTime', 0)
   await getButton(page, 'Notes').click()
 

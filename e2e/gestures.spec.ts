@@ -9,7 +9,7 @@ import {
 } from './actions'
 import { expect, test } from './fixtures'
 import { getButton, getScrubber, getSheet } from './locators'
-import { getMediaState } from './media'
+import { expectPosition } from './media'
 import { EPISODE_PATH } from './samples'
 
 const SCRUBBER_GESTURES = [
@@ -28,8 +28,7 @@ for (const { name, seekTo } of SCRUBBER_GESTURES) {
     await seekTo(page, 130)
 
     await expect(getScrubber(page)).toContainText('2:10')
-    const { positionSec } = await getMediaState(page)
-    expect(Math.floor(positionSec)).toBe(130)
+    await expectPosition(page, 130)
   })
 }
 

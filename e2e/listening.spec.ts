@@ -1,6 +1,7 @@
 import type { Locator, Page } from '@playwright/test'
 import {
   goBack,
+  openLibrary,
   openProject,
   pausePlayback,
   playLink,
@@ -10,6 +11,7 @@ import { expect, test } from './fixtures'
 import { getButton, getHeading } from './locators'
 import {
   expectPlaybackToAdvance,
+  expectPosition,
   getMediaElement,
   getMediaState,
 } from './media'
@@ -67,8 +69,11 @@ test.describe('offline', () => {
   }) => {
     await pausePlayback(page)
     await tapScrubber(page, 130)
+    await expectPosition(page, 130)
     const { positionSec } = await getMediaState(page)
     await goBack(page)
+    // Library's query is queued behind the write of the position, which the reload must not interrupt.
+    await openLibrary(page)
     await expect(getButton(page, /^episode,/)).toBeVisible()
     // Chromium would play the media from its caches. A route disables the HTTP cache, and a reload clears the media cache.
     await page.route(EPISODE_PATH, (route) => route.continue())

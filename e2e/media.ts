@@ -27,6 +27,16 @@ export function getMediaState(page: Page): Promise<MediaState> {
   }))
 }
 
+/** Expects the position, rounded down to a whole second, to become `expectedSec`. */
+export async function expectPosition(
+  page: Page,
+  expectedSec: number
+): Promise<void> {
+  await expect
+    .poll(async () => Math.floor((await getMediaState(page)).positionSec))
+    .toBe(expectedSec)
+}
+
 export async function expectPlaybackToAdvance(page: Page): Promise<void> {
   const { positionSec: startSec } = await getMediaState(page)
   await expect

@@ -8,7 +8,7 @@ import {
   typeNote,
 } from './actions'
 import { expect, test } from './fixtures'
-import { getButton } from './locators'
+import { getButton, getHeading } from './locators'
 import { EPISODE_PATH } from './samples'
 
 // Chromium logs each failed request as a console error.
@@ -19,9 +19,7 @@ test('a link that responds with 404 shows the failure and creates no project', a
 }) => {
   await submitLink(page, '/samples/missing.mp3')
 
-  await expect(
-    page.getByRole('heading', { name: "Can't play this media" })
-  ).toBeVisible()
+  await expect(getHeading(page, "Can't play this media")).toBeVisible()
   await goBack(page)
   await expect(page.getByText('Keep the moments that matter')).toBeVisible()
 })
@@ -38,8 +36,6 @@ test('a project whose link responds with 404 keeps its timeline', async ({
 
   await openProject(page, 'episode')
 
-  await expect(
-    page.getByRole('heading', { name: "Can't play this media" })
-  ).toBeVisible()
+  await expect(getHeading(page, "Can't play this media")).toBeVisible()
   await expect(getButton(page, /, idea$/)).toBeVisible()
 })

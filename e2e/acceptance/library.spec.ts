@@ -51,7 +51,7 @@ test('acceptance 11: deleting one of 4 snaps leaves 3', async ({ page }) => {
 test('acceptance 11: a deleted project disappears with its recording files', async ({
   page,
 }) => {
-  expect(await countRecordingFiles(page)).toBe(4)
+  await expect.poll(() => countRecordingFiles(page)).toBe(4)
 
   await swipeRow(getButton(page, /^episode, 4 snaps/))
   await getButton(page, 'Delete').click()
