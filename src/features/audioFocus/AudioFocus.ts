@@ -13,7 +13,7 @@ const PREEMPTED_CLIENTS: Record<AudioClient, AudioClient[]> = {
   voiceNote: ['media', 'voiceNote'],
 }
 
-/** Decides which parts of the app may use audio together, and keeps the session's profile in step. */
+/** Decides which clients may use audio concurrently, and applies the matching profile to the session. */
 export class AudioFocus {
   private readonly holders = new Map<AudioClient, FocusLossListener>()
   private readonly mutex = new Mutex()

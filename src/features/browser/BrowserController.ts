@@ -2,8 +2,8 @@ import { createStore } from 'zustand'
 import type { Runtime } from '@/features/runtime/runtime'
 import type { PageFailure, PageState, WebViewEvents } from '@/services/webView'
 import { getHashRoute, parseHttpUrl } from '@/utils/url'
+import { getPageKey } from './getPageKey'
 import { getPageTitle } from './getPageTitle'
-import { getWebSourceKey } from './getWebSourceKey'
 import { PageBridge } from './PageBridge'
 import { PageMedia } from './PageMedia'
 import { PositionRestorer } from './PositionRestorer'
@@ -112,8 +112,7 @@ export class BrowserController {
     const url = this.state.page?.url
     const isCurrentPage =
       url !== undefined &&
-      getWebSourceKey(url) === getWebSourceKey(pageUrl) &&
-      getHashRoute(url) === getHashRoute(pageUrl) &&
+      getPageKey(url) === getPageKey(pageUrl) &&
       url.endsWith(getFragment(pageUrl))
     if (!isCurrentPage) return this.openUrl(pageUrl, timeSec)
 

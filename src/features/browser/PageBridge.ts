@@ -13,28 +13,32 @@ import {
 const MAX_MESSAGE_LENGTH = 4 * MAX_MESSAGE_FIELD_LENGTH
 const MIN_REFRESH_INTERVAL_MS = 2000
 
-const requestId = z.number()
-const text = z.string().max(MAX_MESSAGE_FIELD_LENGTH)
+const requestIdSchema = z.number()
+const textSchema = z.string().max(MAX_MESSAGE_FIELD_LENGTH)
 /** Some live streams report Unix time as their position. */
-const timeSec = z.number().min(0).max(1e10)
+const timeSecSchema = z.number().min(0).max(1e10)
 
 const messageSchema = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('time'),
-    requestId,
-    currentTime: timeSec,
-    duration: timeSec.catch(0),
-    title: text,
-    url: text,
+    requestId: requestIdSchema,
+    currentTime: timeSecSchema,
+    duration: timeSecSchema.catch(0),
+    title: textSchema,
+    url: textSchema,
     mediaKind: z.enum(MEDIA_KINDS),
     isPlaying: z.boolean(),
   }),
   z.object({
     type: z.literal('seekResult'),
-    requestId,
+    requestId: requestIdSchema,
     isRestored: z.boolean(),
   }),
-  z.object({ type: z.literal('title'), requestId, title: text }),
+  z.object({
+    type: z.literal('title'),
+    requestId: requestIdSchema,
+    title: textSchema,
+  }),
   z.object({ type: z.literal('refresh') }),
 ]) satisfies z.ZodType<PageMessage, z.ZodTypeDef, unknown>
 
@@ -63,7 +67,7 @@ export class PageBridge {
     replyType: Type,
     timeoutMs: number
   ): Promise<Reply<Type> | null> {
-    // A random id keeps a third-party frame from answering in place of the page.
+    // A random id prevents a third-party frame from forging the reply.
     const id = Math.floor(Math.random() * Number.MAX_SAFE_INTEGER)
     return new Promise((resolve) => {
       const handleReply = (reply: PageMessage | null): void => {
@@ -78,7 +82,7 @@ export class PageBridge {
     })
   }
 
-  /** Resolves with null when the page does not answer within `timeoutMs`. */
+  /** Resolves with null when the page does not reply within `timeoutMs`. */
   async readTitle(timeoutMs: number): Promise<string | null> {
     const reply = await this.sendRequest(
       (id) => ({ type: 'readTitle', requestId: id }),

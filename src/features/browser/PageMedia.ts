@@ -66,7 +66,7 @@ export class PageMedia implements SnapTarget {
     })
     if (mediaKind === 'unknown') showToast(t('browser.noMedia'))
 
-    // The URL always comes from the web view. The reply only shows whether the page navigated before it answered.
+    // The URL always comes from the web view. The reply only shows whether the page navigated before it replied.
     const currentPage = this.getPage()
     const { url, title: knownTitle } =
       currentPage && currentPage.url === reply?.url ? currentPage : pageAtTap

@@ -1,18 +1,17 @@
 import { showToast } from '@/components/Toast'
 import type { Diagnostics } from '@/features/diagnostics/diagnostics'
 import { t } from '@/i18n'
-import { getHashRoute } from '@/utils/url'
-import { getWebSourceKey } from './getWebSourceKey'
+import { getPageKey } from './getPageKey'
 import type { PageBridge } from './PageBridge'
 import { RESTORE_TIMEOUT_MS } from './pageProtocol'
 
 /** The page script has its own timeout, which it suspends during ads. */
 const MAX_SEEK_DURATION_MS = 600_000
 
-/** One stalled subresource withholds the load event, so the seek also starts this long after the commit. */
+/** One stalled subresource delays the load event, so the seek also starts this long after the commit. */
 const LOAD_TIMEOUT_MS = 3000
 
-/** Returns a page's media to a snap's time, and tells the user when it cannot. */
+/** Seeks a page's media to a snap's time, and shows a toast when that fails. */
 export class PositionRestorer {
   /** `pageKey` is null until the page has committed, because its URL can redirect. */
   private target: { timeSec: number; pageKey: string | null } | null = null
@@ -40,7 +39,7 @@ export class PositionRestorer {
   /** The first `url` after `setTarget` is the page to restore. Any other page cancels the restore. */
   handlePageChange(url: string): void {
     if (!this.target) return
-    const pageKey = getWebSourceKey(url) + getHashRoute(url)
+    const pageKey = getPageKey(url)
     if (this.target.pageKey === null) {
       this.target.pageKey = pageKey
       this.loadTimer = setTimeout(() => this.seekToTarget(), LOAD_TIMEOUT_MS)

@@ -1,7 +1,7 @@
 import type { PrefsController } from '@/features/prefs/prefs'
 import type { DiagnosticsController } from './DiagnosticsController'
 
-/** Keeps diagnostics in step with the stored consent. They are never enabled unless the prefs say so. */
+/** Synchronizes diagnostics with the stored consent. They are enabled only while `diagnosticsEnabled` is true. */
 export class ConsentController {
   /** The latest answer, which overrides a call that is still waiting for storage. */
   private hasRefused = false

@@ -70,8 +70,8 @@ export class EventQueue {
   async initializeDatabase(): Promise<void> {
     for (const statement of SETUP_STATEMENTS)
       await this.database.execute(statement)
-    const [check] = await this.database.execute('PRAGMA quick_check')
-    if (check?.quick_check !== 'ok')
+    const [checkRow] = await this.database.execute('PRAGMA quick_check')
+    if (checkRow?.quick_check !== 'ok')
       throw new Error('The database is malformed: quick_check failed')
   }
 

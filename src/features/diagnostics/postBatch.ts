@@ -28,7 +28,7 @@ export async function postBatch(
     })
     if (!response.ok)
       throw new Error(`status must be 2xx, received ${response.status}`)
-    // A captive portal also answers 200, so only the body proves delivery.
+    // A captive portal also responds with 200, so only the body proves delivery.
     return acknowledgementSchema.parse(await response.json())
       .acknowledgedSequence
   } finally {

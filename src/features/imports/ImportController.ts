@@ -1,6 +1,7 @@
 import { AppState } from 'react-native'
 import { createStore } from 'zustand'
 import { showToast } from '@/components/Toast'
+import { MEDIA_EXTENSION_PATTERN } from '@/features/links/findAddress'
 import type { CoreDependencies } from '@/features/runtime/runtime'
 import { t } from '@/i18n'
 import type { PickedFile } from '@/services/filePicker'
@@ -105,7 +106,8 @@ export class ImportController {
       sourceKey: localPath,
       sourceUrl: null,
       title:
-        originalName.trim().replace(/\.mp[34]$/i, '') || t('sourceTypes.file'),
+        originalName.trim().replace(MEDIA_EXTENSION_PATTERN, '') ||
+        t('sourceTypes.file'),
       mediaKind: format.mediaKind,
       durationSec: null,
     }

@@ -91,13 +91,13 @@ it.each<[string, PickedFileOptions]>([
   ],
   ['The file is empty.', { sizeBytes: 0 }],
   ['It’s larger than the 2 GB limit.', { sizeBytes: 3e9 }],
-])('names the cause of a refusal: %s', async (message, options) => {
+])('names the cause of a failure: %s', async (message, options) => {
   await startImport(await renderApp(), options)
 
   expect(screen.getByText(message)).toBeVisible()
 })
 
-it('plays the file that is chosen after a refusal', async () => {
+it('plays the file that is chosen after a failure', async () => {
   const device = await renderApp()
   await startImport(device, { sizeBytes: 0 })
   device.services.pickMediaFile.mockResolvedValue(
@@ -191,7 +191,7 @@ describe('the probe', () => {
     }
   )
 
-  it('refuses a file that has not loaded after 30 s', async () => {
+  it('rejects a file that has not loaded after 30 s', async () => {
     await renderPendingProbe()
 
     await advanceTime(30_000)

@@ -24,14 +24,16 @@ export function ImportHost({ children }: ImportHostProps): ReactNode {
     imports.store
   )
 
-  const progress = job && <ImportProgress {...job} copiedBytes={copiedBytes} />
-  const refusal = failure && <ImportFailureSheet failure={failure} />
+  const progressSheet = job && (
+    <ImportProgress {...job} copiedBytes={copiedBytes} />
+  )
+  const failureSheet = failure && <ImportFailureSheet failure={failure} />
 
   return (
     <>
       <SheetBackground isCovered={isSheetOpen}>{children}</SheetBackground>
       <BottomSheet onRequestClose={() => imports.dismissSheet()}>
-        {isSheetOpen && (progress ?? refusal)}
+        {isSheetOpen && (progressSheet ?? failureSheet)}
       </BottomSheet>
       {job && onProbeResult && (
         <MediaProbe path={job.project.sourceKey} onResult={onProbeResult} />

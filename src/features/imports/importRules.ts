@@ -19,7 +19,7 @@ const FORMATS = [
     mediaKind: 'video',
   },
 ] as const
-export type ImportFormat = (typeof FORMATS)[number]
+type ImportFormat = (typeof FORMATS)[number]
 
 export const IMPORT_FAILURES = [
   'wrongType',

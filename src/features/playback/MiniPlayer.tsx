@@ -90,7 +90,7 @@ export function MiniPlayer(): ReactNode {
 type StatusLineProps = { durationSec: number | null }
 
 function StatusLine({ durationSec }: StatusLineProps): ReactNode {
-  const elapsed = usePosition(formatTime)
+  const elapsedTime = usePosition(formatTime)
   const statusText = usePlaybackStatusText()
   const failure = usePlaybackFailure()
 
@@ -100,7 +100,7 @@ function StatusLine({ durationSec }: StatusLineProps): ReactNode {
         ? t('common.noConnection')
         : t('playback.cannotPlay')
     if (statusText) return statusText
-    return `${elapsed} / ${durationSec === null ? t('playback.live') : formatTime(durationSec)}`
+    return `${elapsedTime} / ${durationSec === null ? t('playback.live') : formatTime(durationSec)}`
   }
 
   return (

@@ -68,10 +68,10 @@ export class PlaybackController implements SnapTarget {
   }
 
   get isPlaying(): boolean {
-    return isPlayRequested(this.store.getState())
+    return isPlayRequested(this.state)
   }
 
-  /** Plays `source` from `startSec`, or else from where its project was left. */
+  /** Plays `source` from `startSec`, or else from its project's resume position. */
   async open(source: ProjectSource, startSec?: number): Promise<void> {
     if (isSameSource(this.state.media, source)) {
       this.saveProject()

@@ -6,7 +6,7 @@ import { withTimeout } from '@/utils/withTimeout'
 const POSITION_TIMEOUT_MS = 30
 const SEEK_TOLERANCE_SEC = 1.5
 const SEEK_ROUNDING_ERROR_SEC = 0.1
-/** About two seconds of playback. After that, the seek is assumed to have ended elsewhere. */
+/** About two seconds of playback. After that, the seek is assumed to have ended at another position. */
 const MAX_STALE_EVENT_COUNT = 8
 
 /** The playback position. It has its own store, so a progress event re-renders only its subscribers. */
@@ -14,7 +14,7 @@ export class Playhead {
   readonly store = createStore(() => ({ positionSec: 0 }))
   private view: VideoViewHandle | null = null
   /** Positive while a seek is pending: the number of stale progress events still to ignore. */
-  private staleEventBudget = 0
+  private remainingStaleEventCount = 0
   private seekTargetSec = 0
 
   readonly attachView = (view: VideoViewHandle | null): void => {
@@ -28,13 +28,13 @@ export class Playhead {
 
   /** Sets the position without a seek: before the media has loaded, or at its end. */
   reset(positionSec: number): void {
-    this.staleEventBudget = 0
+    this.remainingStaleEventCount = 0
     this.seekTargetSec = 0
     this.store.setState({ positionSec })
   }
 
   seek(positionSec: number): void {
-    this.staleEventBudget = MAX_STALE_EVENT_COUNT
+    this.remainingStaleEventCount = MAX_STALE_EVENT_COUNT
     this.seekTargetSec = positionSec
     this.store.setState({ positionSec })
     this.view?.seek(positionSec)
@@ -43,18 +43,18 @@ export class Playhead {
   /** The player keeps reporting its previous position until a seek completes. */
   handleProgress(positionSec: number): void {
     const distanceSec = Math.abs(positionSec - this.seekTargetSec)
-    if (this.staleEventBudget > 0 && distanceSec > SEEK_TOLERANCE_SEC) {
-      this.staleEventBudget--
+    if (this.remainingStaleEventCount > 0 && distanceSec > SEEK_TOLERANCE_SEC) {
+      this.remainingStaleEventCount--
       return
     }
-    this.staleEventBudget = 0
+    this.remainingStaleEventCount = 0
     this.store.setState({ positionSec: this.roundToSeekTarget(positionSec) })
   }
 
-  /** Asks the player, and falls back to the last reported position when it fails or times out. */
+  /** Queries the player, and falls back to the last reported position when it fails or times out. */
   async queryPositionSec(): Promise<number> {
     const fallbackSec = this.positionSec
-    if (!this.view || this.staleEventBudget > 0) return fallbackSec
+    if (!this.view || this.remainingStaleEventCount > 0) return fallbackSec
     return withTimeout(this.view.getPositionSec(), POSITION_TIMEOUT_MS).then(
       (positionSec) => this.roundToSeekTarget(positionSec),
       () => fallbackSec

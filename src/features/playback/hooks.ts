@@ -17,6 +17,8 @@ import type { PlaybackState } from './playbackState'
 
 /** Slightly longer than the progress interval, so the motion does not stall between events. */
 const PROGRESS_TIMING = { duration: 300, easing: Easing.linear }
+/** A larger change of position is a seek, which is not animated. */
+const MAX_PROGRESS_STEP_SEC = 2
 
 export function usePlaybackState<Value>(
   selector: (state: PlaybackState) => Value
@@ -79,7 +81,8 @@ export function useAnimatedPositionSec(): SharedValue<number> {
     if (!isFocused) return
     animatedSec.set(playhead.positionSec)
     return playhead.store.subscribe(({ positionSec }, previous) => {
-      const isSeek = Math.abs(positionSec - previous.positionSec) > 2
+      const isSeek =
+        Math.abs(positionSec - previous.positionSec) > MAX_PROGRESS_STEP_SEC
       const isAnimated = !isSeek && AppState.currentState === 'active'
       animatedSec.set(
         isAnimated ? withTiming(positionSec, PROGRESS_TIMING) : positionSec

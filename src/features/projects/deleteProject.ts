@@ -1,7 +1,7 @@
 import type { Runtime } from '@/features/runtime/runtime'
 import { isSameSource, type Project } from '@/types/models'
 
-/** Deletes the rows, then their files. The next launch removes a file that is left. */
+/** Deletes the rows, then their files. The next launch removes any file whose removal failed. */
 export async function deleteProject(
   { repository, services, playback, diagnostics }: Runtime,
   project: Project

@@ -27,11 +27,11 @@ function describeDeletion(
   if (voiceNoteCount > 0)
     items.push(t('project.voiceNoteCount', { count: voiceNoteCount }))
   if (isFile) items.push(t('project.delete.importedFile'))
-  const last = items.pop()
+  const lastItem = items.pop()
   const contents =
     items.length > 0
-      ? t('common.list', { others: items.join(', '), last })
-      : last
+      ? t('common.list', { others: items.join(', '), last: lastItem })
+      : lastItem
   return t('project.delete.message', { contents })
 }
 

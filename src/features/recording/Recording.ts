@@ -13,7 +13,7 @@ import type { StopReason, VoiceRecorder } from './VoiceRecorder'
 /** A shorter recording can end before the encoder writes its first frame. */
 const MIN_ENCODED_SEC = 1
 
-export type RecordingNotice = Exclude<StopReason, 'user'> | 'tooShort'
+type RecordingNotice = Exclude<StopReason, 'user'> | 'tooShort'
 
 type RecordingOutcome = EventProps<'recording_ended'>['outcome']
 
@@ -126,7 +126,7 @@ export class Recording {
         this.trackEnd('discarded', 'user')
       }
       this.store.setState({ status: 'discarded', notice: null })
-      await this.removeSegments().catch(this.core.diagnostics.recordError)
+      await this.tryRemoveSegments()
     })
   }
 
@@ -137,8 +137,7 @@ export class Recording {
   commitNote(writeNote: () => Promise<boolean>): Promise<boolean> {
     return this.mutex.runExclusive(async () => {
       const isWritten = await writeNote()
-      if (isWritten && this.status === 'saved')
-        await this.removeSegments().catch(this.core.diagnostics.recordError)
+      if (isWritten && this.status === 'saved') await this.tryRemoveSegments()
       return isWritten
     })
   }
@@ -156,12 +155,12 @@ export class Recording {
       if (!voiceNote) {
         if (this.expectsAudio)
           throw new Error(`Cannot read the segment of snap ${this.snapId}`)
-        await this.removeSegments().catch(this.core.diagnostics.recordError)
+        await this.tryRemoveSegments()
         this.store.setState({ status: 'idle', notice: notice ?? 'tooShort' })
         return this.hasFailed ? 'failed' : 'tooShort'
       }
       if (await this.onRecorded(voiceNote)) {
-        await this.removeSegments().catch(this.core.diagnostics.recordError)
+        await this.tryRemoveSegments()
       }
       this.store.setState({ status: 'saved', notice })
       return 'saved'
@@ -188,6 +187,11 @@ export class Recording {
   private async removeEmptyRecording(): Promise<void> {
     const paths = await listPlayableSegments(this.core.services, this.snapId)
     if (paths.length === 0) await this.removeSegments()
+  }
+
+  /** Records a failure instead of rejecting. `recoverRecordings` handles the remaining segments at the next launch. */
+  private tryRemoveSegments(): Promise<void> {
+    return this.removeSegments().catch(this.core.diagnostics.recordError)
   }
 
   private removeSegments(): Promise<void> {

@@ -29,7 +29,7 @@ async function reconcileDirectory(
   )
 }
 
-/** Completes what a terminated process left. It must finish before anything creates a file, and never rejects. */
+/** Recovers interrupted recordings and removes unreferenced files. It must finish before anything creates a file, and never rejects. */
 export async function repairStorage(
   core: CoreDependencies
 ): Promise<Pick<Runtime, 'recoveries' | 'missingAudioPaths'>> {

@@ -53,7 +53,7 @@ it.each([
   }
 )
 
-it('launches without consent when a leftover queue cannot be deleted', async () => {
+it('launches without consent when a stale queue cannot be deleted', async () => {
   const device = await createTestDevice()
   device.services.diagnosticsStorage.deleteDatabase.mockRejectedValue(
     new Error('EACCES')

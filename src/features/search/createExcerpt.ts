@@ -3,7 +3,7 @@ import { normalizeSearchText } from '@/utils/normalizeSearchText'
 const LEADING_LENGTH = 30
 const EXCERPT_LENGTH = 100
 
-export type ExcerptPart = { text: string; isMatch: boolean }
+type ExcerptPart = { text: string; isMatch: boolean }
 
 /** For each code unit of the normalized text, holds the index of the character that produced it. */
 function normalizeCharacters(characters: string[]): {
@@ -16,13 +16,13 @@ function normalizeCharacters(characters: string[]): {
       normalizeSearchText(character),
     ])
   )
-  const pieces = characters.map(
+  const normalizedCharacters = characters.map(
     (character) => normalizedForms.get(character) ?? ''
   )
   return {
-    normalizedText: pieces.join(''),
-    sourceIndexes: pieces.flatMap((piece, index) =>
-      Array<number>(piece.length).fill(index)
+    normalizedText: normalizedCharacters.join(''),
+    sourceIndexes: normalizedCharacters.flatMap((normalizedForm, index) =>
+      Array<number>(normalizedForm.length).fill(index)
     ),
   }
 }

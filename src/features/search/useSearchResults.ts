@@ -4,7 +4,7 @@ import type { NoteMatch, ProjectSummary } from '@/types/models'
 
 export const MAX_RESULT_COUNT = 100
 
-export type SearchResults = {
+type SearchResults = {
   terms: string[]
   projects: ProjectSummary[]
   notes: NoteMatch[]

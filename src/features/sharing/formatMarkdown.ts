@@ -1,3 +1,4 @@
+import { formatVoiceNoteDuration } from '@/features/voiceNotes/formatVoiceNoteDuration'
 import { t } from '@/i18n'
 import type { ProjectSource, SnapInput } from '@/types/models'
 import { formatTime } from '@/utils/formatTime'
@@ -29,8 +30,7 @@ function formatSnap(
   const address = pageUrl ?? sourceUrl
   const destination =
     address && getMomentUrl(address, timeSec).replace(/[\\()]/g, '\\$&')
-  const duration =
-    voiceNote && formatTime(Math.max(1, Math.round(voiceNote.audioDurationSec)))
+  const duration = voiceNote && formatVoiceNoteDuration(voiceNote)
   return [
     destination ? `## [${time}](${destination})` : `## ${time}`,
     escapeText(text),

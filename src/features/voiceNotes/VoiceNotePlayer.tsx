@@ -11,6 +11,7 @@ import type { VoiceNoteViewHandle } from '@/services/audio'
 import { useServices } from '@/services/ServicesContext'
 import type { VoiceNote } from '@/types/models'
 import { formatTime } from '@/utils/formatTime'
+import { formatVoiceNoteDuration } from './formatVoiceNoteDuration'
 import { useVoiceNoteFocus } from './useVoiceNoteFocus'
 import { VoiceNoteWaveform } from './VoiceNoteWaveform'
 
@@ -84,8 +85,8 @@ export function VoiceNotePlayer({
           onSeek={seekToFraction}
         />
         <View style={styles.times}>
-          {[positionSec, Math.max(1, Math.round(audioDurationSec))].map(
-            (timeSec, index) => (
+          {[formatTime(positionSec), formatVoiceNoteDuration(voiceNote)].map(
+            (timeLabel, index) => (
               <ThemedText
                 key={index}
                 variant="caption"
@@ -93,7 +94,7 @@ export function VoiceNotePlayer({
                 isTabular
                 isCompact
               >
-                {formatTime(timeSec)}
+                {timeLabel}
               </ThemedText>
             )
           )}

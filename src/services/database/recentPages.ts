@@ -10,9 +10,9 @@ type PageInput = Pick<RecentPage, 'url' | 'title'>
 export interface RecentPageRepository {
   /** Lists the newest visit first. */
   listAll(): Promise<RecentPage[]>
-  /** Keeps one row for each URL, and drops the oldest rows above the limit. */
+  /** Keeps one row for each URL, and drops the oldest rows above `MAX_PAGE_COUNT`. */
   recordVisit(page: PageInput): Promise<void>
-  /** Does not bring back a page that the user has removed. */
+  /** Does not reinsert a page that the user has removed. */
   updateTitle(page: PageInput): Promise<void>
   deleteById(id: string): Promise<void>
   deleteAll(): Promise<void>

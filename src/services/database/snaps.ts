@@ -36,6 +36,7 @@ type SnapRow = Omit<Snap, 'voiceNote'> &
 
 const SELECT_SNAPS = `SELECT id, projectId, timeSec, text, audioPath, audioDurationSec,
   audioLevels, pageUrl, pageTitle, createdAt, updatedAt FROM snaps`
+const TEXT_PREFIX_LENGTH = 160
 const TIMELINE_ORDER = 'ORDER BY timeSec, createdAt, rowid'
 const NOTE_COLUMNS =
   'text, searchText, audioPath, audioDurationSec, audioLevels'
@@ -84,7 +85,7 @@ export function createSnapRepository(connection: Connection): SnapRepository {
     listTimeline: (projectId) =>
       connection.readRows(
         `SELECT id, timeSec, pageUrl, audioPath,
-           substr(ltrim(text, char(9, 10, 13, 32)), 1, 160) AS textPrefix
+           substr(ltrim(text, char(9, 10, 13, 32)), 1, ${TEXT_PREFIX_LENGTH}) AS textPrefix
          FROM snaps WHERE projectId = ? ${TIMELINE_ORDER}`,
         [projectId]
       ),

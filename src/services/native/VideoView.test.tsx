@@ -164,7 +164,7 @@ describe('commands', () => {
     await expect(ref.current?.getPositionSec()).rejects.toThrow(RangeError)
   })
 
-  it('answers a position request after one that never settles', async () => {
+  it('resolves a position request after one that never settles', async () => {
     renderLoadedView()
     mockPlayer.getCurrentPosition
       .mockReturnValueOnce(new Promise(jest.fn()))

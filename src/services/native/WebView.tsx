@@ -18,7 +18,7 @@ const ORIGIN_WHITELIST = ['*']
 const DATA_DETECTOR_TYPES: ['none'] = ['none']
 
 /** The load progress by which a page has usually painted its own background. */
-const PAINTED_PROGRESS = 0.6
+const PAINTED_LOAD_FRACTION = 0.6
 
 /** Android omits `isTopFrame`. */
 type NavigationRequest = WebViewNavigation & { isTopFrame?: boolean }
@@ -34,11 +34,11 @@ export function WebView({
   const webViewRef = useRef<LibraryWebView>(null)
   const [request, setRequest] = useState({ url: initialUrl, id: 0 })
   const [hasPainted, setHasPainted] = useState(false)
-  const [pullDistance, setPullDistance] = useState(0)
+  const [pullDistancePx, setPullDistancePx] = useState(0)
   const { eventProps, getCommittedUrl, recordRequest } = useLoadEvents({
     ...events,
     onLoadProgress(fraction) {
-      if (fraction >= PAINTED_PROGRESS) setHasPainted(true)
+      if (fraction >= PAINTED_LOAD_FRACTION) setHasPainted(true)
       events.onLoadProgress(fraction)
     },
   })
@@ -63,7 +63,7 @@ export function WebView({
     if (parseHttpUrl(url)) loadUrl(url)
   }
 
-  // Android allows a request that has no answer after 250 ms. It launches no app then either:
+  // Android allows a request that has no response after 250 ms. It launches no app then either:
   // an unknown scheme fails to load.
   function handleRequest({
     url,
@@ -90,7 +90,7 @@ export function WebView({
       {hasPainted && (
         <View
           testID="page-canvas"
-          style={[styles.canvas, { top: pullDistance }]}
+          style={[styles.canvas, { top: pullDistancePx }]}
         />
       )}
       <LibraryWebView
@@ -123,7 +123,7 @@ export function WebView({
         onScroll={
           isIos
             ? ({ nativeEvent }) =>
-                setPullDistance(Math.max(0, -nativeEvent.contentOffset.y))
+                setPullDistancePx(Math.max(0, -nativeEvent.contentOffset.y))
             : undefined
         }
         onShouldStartLoadWithRequest={handleRequest}

@@ -8,7 +8,7 @@ import {
 } from 'react-native-permissions'
 import type { MicrophonePermission, MicrophoneStatus } from '../audio'
 
-const MICROPHONE =
+const MICROPHONE_PERMISSION =
   Platform.OS === 'ios'
     ? PERMISSIONS.IOS.MICROPHONE
     : PERMISSIONS.ANDROID.RECORD_AUDIO
@@ -24,11 +24,11 @@ const STATUS_BY_CHECK_RESULT: Record<PermissionStatus, MicrophoneStatus> = {
 
 export const microphonePermission: MicrophonePermission = {
   async getStatus() {
-    return STATUS_BY_CHECK_RESULT[await check(MICROPHONE)]
+    return STATUS_BY_CHECK_RESULT[await check(MICROPHONE_PERMISSION)]
   },
 
   async request() {
-    const result = await request(MICROPHONE)
+    const result = await request(MICROPHONE_PERMISSION)
     return result === 'granted' ? 'granted' : 'denied'
   },
 
