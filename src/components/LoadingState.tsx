@@ -3,7 +3,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native'
 import { t } from '@/i18n'
 import { colors, spacing } from './theme'
 
-/** Most reads finish sooner, and an indicator that shows for a few frames is a flicker. */
+/** Most queries resolve within this delay, and an indicator would flicker for them. */
 const INDICATOR_DELAY_MS = 300
 
 export function LoadingState(): ReactNode {

@@ -1,10 +1,10 @@
-import { useNavigation } from '@react-navigation/native'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { t } from '@/i18n'
 import { IconButton } from './IconButton'
 import { sizes, spacing } from './theme'
 import { ThemedText } from './ThemedText'
+import { useCloseScreen } from './useCloseScreen'
 import { useIsLandscape } from './useIsLandscape'
 
 type ScreenHeaderProps = {
@@ -20,14 +20,9 @@ export function ScreenHeader({
   largeTitle,
   actions,
 }: ScreenHeaderProps): ReactNode {
-  const navigation = useNavigation()
+  const closeScreen = useCloseScreen()
   const isLandscape = useIsLandscape()
   const barTitle = isLandscape ? (title ?? largeTitle) : title
-
-  function closeScreen(): void {
-    // `goBack` pops the top screen, so a second press would close the previous screen too.
-    if (navigation.isFocused()) navigation.goBack()
-  }
 
   return (
     <>

@@ -1,7 +1,7 @@
 import { useEffect } from 'react'
 import { AccessibilityInfo } from 'react-native'
 
-/** Has the screen reader speak `message` when it changes. `aria-live` has no effect on iOS. */
+/** Announces `message` to the screen reader when it changes. `aria-live` has no effect on iOS. */
 export function useAnnouncement(message: string | undefined): void {
   useEffect(() => {
     if (message !== undefined)

@@ -19,7 +19,7 @@ const navigationTheme = {
 
 type AppShellProps = { runtime: Runtime }
 
-/** Stacks the app's layers, from the bottom: screens, video, sheets, Recording panel. */
+/** Stacks the app's layers, from the bottom: screens, video, sheets, import sheet, Recording panel. */
 export function AppShell({ runtime }: AppShellProps): ReactNode {
   const { playback, snapPanel, queryClient } = runtime
 

@@ -1,7 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native'
 import { useEffect } from 'react'
 
-/** Closes the screen once it is focused and its subject no longer exists. */
+/** Closes the screen once `isObsolete` is true and the screen is focused. */
 export function useGoBackWhen(isObsolete: boolean): void {
   const navigation = useNavigation()
   const isFocused = useIsFocused()

@@ -24,7 +24,7 @@ import { EventRow, type EventItem } from './collectedData/components/EventRow'
 import { QueueActions } from './collectedData/components/QueueActions'
 
 /** Lists the queued events, newest first, or else the kinds of event that would be collected. */
-function getItems(
+function getEventItems(
   snapshot: QueueSnapshot | null,
   appInfo: AppInfo
 ): EventItem[] {
@@ -49,7 +49,8 @@ export function CollectedDataScreen(): ReactNode {
   const { isEnabled } = useDiagnosticsConsent()
   const query = useQueueSnapshot()
   const events = query.data?.events ?? []
-  const items = query.data === undefined ? [] : getItems(query.data, appInfo)
+  const items =
+    query.data === undefined ? [] : getEventItems(query.data, appInfo)
   const enabledStatus = diagnosticsEndpoint === null ? 'local' : 'uploading'
   const status = isEnabled ? enabledStatus : 'off'
 
@@ -64,7 +65,7 @@ export function CollectedDataScreen(): ReactNode {
         })}
         style={styles.status}
       />
-      {events.length > 0 ? (
+      {events.length > 0 && (
         <SectionHeader
           title={t('diagnostics.queued')}
           detail={t('diagnostics.queueLength', {
@@ -72,13 +73,12 @@ export function CollectedDataScreen(): ReactNode {
             limit: MAX_QUEUE_LENGTH,
           })}
         />
-      ) : (
-        items.length > 0 && (
-          <SectionHeader
-            title={t('diagnostics.wouldCollect')}
-            detail={isEnabled ? t('diagnostics.noneYet') : undefined}
-          />
-        )
+      )}
+      {events.length === 0 && items.length > 0 && (
+        <SectionHeader
+          title={t('diagnostics.wouldCollect')}
+          detail={isEnabled ? t('diagnostics.noneYet') : undefined}
+        />
       )}
     </>
   )

@@ -17,7 +17,7 @@ export function PlayerScreen({ navigation }: ScreenProps<'Player'>): ReactNode {
 
   useGoBackWhen(media === null)
 
-  // Leaving a link that has never played cancels it, so it cannot start later by itself.
+  // Media that has never loaded closes with the screen, so that a late load cannot start playback.
   useEffect(
     () =>
       navigation.addListener('beforeRemove', () => {

@@ -6,7 +6,7 @@ import { t } from '@/i18n'
 import { SchemaVersionError } from '@/services/database/migrations'
 import { getStorageFailure } from '@/utils/storageFailure'
 
-function getMessage(error: unknown): string {
+function getFailureMessage(error: unknown): string {
   if (error instanceof SchemaVersionError) return t('startup.newerVersion')
   if (getStorageFailure(error) === 'diskFull')
     return t('storage.failures.diskFull')
@@ -24,7 +24,7 @@ export function StartupFailureScreen({
       <EmptyState
         icon="database"
         title={t('startup.title')}
-        message={getMessage(error)}
+        message={getFailureMessage(error)}
       >
         <Button label={t('common.retry')} onPress={onRetry} />
       </EmptyState>

@@ -1,6 +1,6 @@
 export type StorageFailure = 'diskFull' | 'writeFailed'
 
-/** SQLite, POSIX and Foundation each word a full disk differently, and the native libraries pass on only the message. */
+/** SQLite, POSIX and Foundation each report a full disk with a different message, and the native libraries expose only the message. */
 const DISK_FULL_PATTERN = /disk is full|ENOSPC|no space left|enough space/i
 
 export function getStorageFailure(error: unknown): StorageFailure {

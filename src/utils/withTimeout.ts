@@ -9,7 +9,10 @@ export function withTimeout<Result>(
 ): Promise<Result> {
   return new Promise((resolve, reject) => {
     const timer = setTimeout(
-      () => reject(new TimeoutError(`No result within ${timeoutMs} ms`)),
+      () =>
+        reject(
+          new TimeoutError(`promise did not settle within ${timeoutMs} ms`)
+        ),
       timeoutMs
     )
     void promise.then(resolve, reject).finally(() => clearTimeout(timer))

@@ -8,6 +8,7 @@ import { ProgressBar } from '@/components/ProgressBar'
 import { TextField } from '@/components/TextField'
 import { colors, radii, spacing } from '@/components/theme'
 import { ThemedText } from '@/components/ThemedText'
+import { useCloseScreen } from '@/components/useCloseScreen'
 import type { BrowserController } from '@/features/browser/BrowserController'
 import { resolveAddressInput } from '@/features/browser/resolveAddressInput'
 import { useRuntime } from '@/features/runtime/RuntimeContext'
@@ -15,7 +16,7 @@ import { t } from '@/i18n'
 import type { AppNavigation } from '@/navigation/routes'
 import { getDisplayHost } from '@/utils/url'
 
-const MIN_VISIBLE_FRACTION = 0.08
+const MIN_PROGRESS_FRACTION = 0.08
 
 /** The `url` keyboard of iOS has no space bar, and Android has no `web-search` keyboard. */
 const KEYBOARD_TYPE = Platform.OS === 'ios' ? 'web-search' : 'url'
@@ -30,6 +31,7 @@ type AddressBarProps = { browser: BrowserController; children: ReactNode }
 export function AddressBar({ browser, children }: AddressBarProps): ReactNode {
   const { diagnostics } = useRuntime()
   const navigation = useNavigation<AppNavigation>()
+  const closeScreen = useCloseScreen()
   const { address, loadFraction } = useStore(browser.store)
   const inputRef = useRef<TextInput>(null)
   /** Null while the field is not being edited. */
@@ -71,11 +73,7 @@ export function AddressBar({ browser, children }: AddressBarProps): ReactNode {
 
   return (
     <View style={styles.bar}>
-      <IconButton
-        icon="x"
-        label={t('common.close')}
-        onPress={() => navigation.isFocused() && navigation.goBack()}
-      />
+      <IconButton icon="x" label={t('common.close')} onPress={closeScreen} />
       <TextField
         ref={inputRef}
         icon={getIconName(visibleAddress)}
@@ -106,7 +104,7 @@ export function AddressBar({ browser, children }: AddressBarProps): ReactNode {
           accessible
           role="progressbar"
           aria-label={t('common.loading')}
-          fraction={Math.max(MIN_VISIBLE_FRACTION, loadFraction)}
+          fraction={Math.max(MIN_PROGRESS_FRACTION, loadFraction)}
           style={styles.progress}
         />
       )}

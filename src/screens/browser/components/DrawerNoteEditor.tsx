@@ -1,8 +1,8 @@
 import { useImperativeHandle, type ReactNode, type Ref } from 'react'
 import { StyleSheet } from 'react-native'
 import { Button } from '@/components/Button'
-import { Notice } from '@/components/Notice'
 import { QueryFallback } from '@/components/QueryFallback'
+import { ReadOnlyNotice } from '@/components/ReadOnlyNotice'
 import { SheetBody } from '@/components/SheetBody'
 import { sizes } from '@/components/theme'
 import { ThemedText } from '@/components/ThemedText'
@@ -16,6 +16,8 @@ import { useSnapEditor } from '@/features/snaps/useSnapEditor'
 import { t } from '@/i18n'
 import type { Project, Snap } from '@/types/models'
 import { formatTime } from '@/utils/formatTime'
+
+const PORTRAIT_FIELD_HEIGHT = 130
 
 type DrawerNoteEditorProps = {
   editorRef: Ref<SnapEditor>
@@ -71,18 +73,15 @@ function NoteForm({
       <SaveFailureNotice editor={editor} />
       {isReadOnly ? (
         <>
-          <Notice
-            tone="warning"
-            icon="wifi-off"
-            title={t('common.noConnection')}
-            message={t('note.readOnly')}
-          />
+          <ReadOnlyNotice />
           <ThemedText selectable>{snap.text || t('note.noText')}</ThemedText>
         </>
       ) : (
         <NoteTextField
           editor={editor}
-          height={isLandscape ? sizes.landscapeSheetField : 130}
+          height={
+            isLandscape ? sizes.landscapeSheetField : PORTRAIT_FIELD_HEIGHT
+          }
           background="surfaceRaised"
           showsSaveStatus={!isLandscape}
         />

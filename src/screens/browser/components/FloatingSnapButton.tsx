@@ -28,8 +28,9 @@ import { t } from '@/i18n'
 import { clamp } from '@/utils/clamp'
 
 const BUTTON_SIZE = 72
+const MAX_TAP_DURATION_MS = 2000
 
-/** Fractions of the distance that the button can travel, so every value is fully on screen at any screen size. */
+/** Fractions of `rangeX` and `rangeY`, so the button is fully visible at any screen size. */
 type Position = { snapButtonX: number; snapButtonY: number }
 
 type FloatingSnapButtonProps = { media: PageMedia }
@@ -56,7 +57,7 @@ export function FloatingSnapButton({
     prefs.update(nextPosition).catch(diagnostics.recordError)
   }
 
-  /** Visits the four corners clockwise. */
+  /** Cycles through the four corners clockwise. */
   function moveToNextCorner(): void {
     const current = position.get()
     savePosition({
@@ -102,7 +103,7 @@ export function FloatingSnapButton({
   // A nested `Pressable` would also fire after a drag.
   const tapGesture = useTapGesture({
     testID: 'snap-tap',
-    maxDuration: 2000,
+    maxDuration: MAX_TAP_DURATION_MS,
     onActivate: () => {
       scheduleOnRN(createSnap)
     },

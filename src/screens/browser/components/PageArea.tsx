@@ -1,21 +1,18 @@
 import type { ReactNode } from 'react'
-import { Keyboard } from 'react-native'
 import { useStore } from 'zustand'
 import { Button } from '@/components/Button'
 import { EmptyState } from '@/components/EmptyState'
-import { SectionHeader } from '@/components/SectionHeader'
 import type { BrowserController } from '@/features/browser/BrowserController'
 import { PAGE_SCRIPT } from '@/features/browser/injectedScripts'
 import { isNavigationAllowed } from '@/features/browser/isNavigationAllowed'
-import { RecentPageList } from '@/features/browser/RecentPageList'
-import { useRecentPages } from '@/features/browser/useRecentPages'
 import { useIsOnline } from '@/features/runtime/useIsOnline'
 import { t } from '@/i18n'
 import { useServices } from '@/services/ServicesContext'
+import { StartPage } from './StartPage'
 
 type PageAreaProps = { browser: BrowserController }
 
-/** Shows the start page, the web view, or the reason that the page is not there. */
+/** Shows the start page, the web view, or the offline or failure state. */
 export function PageArea({ browser }: PageAreaProps): ReactNode {
   const { WebView } = useServices()
   const isOnline = useIsOnline()
@@ -58,44 +55,6 @@ export function PageArea({ browser }: PageAreaProps): ReactNode {
       documentScript={PAGE_SCRIPT}
       isNavigationAllowed={isNavigationAllowed}
       {...viewEvents}
-    />
-  )
-}
-
-function StartPage({ browser }: PageAreaProps): ReactNode {
-  function openPage(url: string): void {
-    Keyboard.dismiss()
-    browser.openUrl(url)
-  }
-
-  const isOnline = useIsOnline()
-  const query = useRecentPages()
-  if (!isOnline && query.data?.length === 0) {
-    return (
-      <EmptyState
-        icon="wifi-off"
-        title={t('common.noConnection')}
-        message={t('browser.offlineStart')}
-      />
-    )
-  }
-  return (
-    <RecentPageList
-      query={query}
-      header={
-        <SectionHeader
-          title={t('recentPages.title')}
-          detail={isOnline ? undefined : t('common.noConnection')}
-        />
-      }
-      emptyState={
-        <EmptyState
-          icon="globe"
-          title={t('browser.start.title')}
-          message={t('browser.start.message')}
-        />
-      }
-      onOpen={openPage}
     />
   )
 }

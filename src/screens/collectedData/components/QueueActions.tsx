@@ -20,6 +20,11 @@ export function QueueActions({ events }: QueueActionsProps): ReactNode {
   const shareText = useShareText()
   const handleStorageError = useStorageErrorHandler()
 
+  function shareEvents(): void {
+    // The recipient knows the sender, so `installId` is omitted: it would identify the sender's uploaded events.
+    void shareText(serializeBatch({ appInfo: services.appInfo, events }))
+  }
+
   function confirmDeletion(): void {
     openSheet(
       <ConfirmationSheet
@@ -39,10 +44,7 @@ export function QueueActions({ events }: QueueActionsProps): ReactNode {
         icon="share"
         label={t('common.share')}
         disabled={events.length === 0}
-        // A shared report names its sender, so it has no install id that would link them to uploaded events.
-        onPress={() =>
-          shareText(serializeBatch({ appInfo: services.appInfo, events }))
-        }
+        onPress={shareEvents}
         style={styles.button}
       />
       <Button

@@ -33,19 +33,18 @@ export function ConsentCard(): ReactNode {
         }}
       />
       <View style={styles.answers}>
-        {[false, true].map((isAllowed) => (
-          <Button
-            key={String(isAllowed)}
-            variant="secondary"
-            label={
-              isAllowed
-                ? t('diagnostics.consent.allow')
-                : t('diagnostics.consent.deny')
-            }
-            onPress={() => setIsEnabled(isAllowed)}
-            style={styles.answer}
-          />
-        ))}
+        <Button
+          variant="secondary"
+          label={t('diagnostics.consent.deny')}
+          onPress={() => setIsEnabled(false)}
+          style={styles.answer}
+        />
+        <Button
+          variant="secondary"
+          label={t('diagnostics.consent.allow')}
+          onPress={() => setIsEnabled(true)}
+          style={styles.answer}
+        />
       </View>
     </Card>
   )

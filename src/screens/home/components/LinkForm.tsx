@@ -27,7 +27,7 @@ export function LinkForm(): ReactNode {
   const [input, setInput] = useState('')
   const [isResolving, setIsResolving] = useState(false)
   const [resolution, setResolution] = useState<LinkResolution>()
-  /** An edit increments it, which cancels the request in flight. */
+  /** An edit increments it, so the result of the pending request is ignored. */
   const latestRequestId = useRef(0)
   const submittedSourceKey = useRef<string>(null)
 

@@ -18,7 +18,7 @@ type SearchResultListProps = { terms: string[] }
 export function SearchResultList({ terms }: SearchResultListProps): ReactNode {
   const { diagnostics } = useRuntime()
   const query = useSearchResults(terms)
-  // A deferred render yields to the next key.
+  // The next keystroke can interrupt a deferred render, so typing stays responsive.
   const results = useDeferredValue(query.data)
 
   // One event for each search, because an event for each keystroke would reveal the length of the query.

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native'
 import type { ReactNode } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaFrame } from 'react-native-safe-area-context'
@@ -10,6 +9,7 @@ import { ScreenHeader } from '@/components/ScreenHeader'
 import { SectionHeader } from '@/components/SectionHeader'
 import { useSheet } from '@/components/SheetHost'
 import { sizes, spacing } from '@/components/theme'
+import { useCloseScreen } from '@/components/useCloseScreen'
 import { useIsLandscape } from '@/components/useIsLandscape'
 import { usePlaybackState } from '@/features/playback/hooks'
 import { getArtworkColors } from '@/features/projects/getArtworkColors'
@@ -33,7 +33,7 @@ type NoteDetailProps = { snap: Snap; project: Project }
 
 export function NoteDetail({ snap, project }: NoteDetailProps): ReactNode {
   const { diagnostics } = useRuntime()
-  const navigation = useNavigation()
+  const closeScreen = useCloseScreen()
   const { openSheet } = useSheet()
   const openSource = useOpenSource()
   const shareText = useShareText()
@@ -50,7 +50,7 @@ export function NoteDetail({ snap, project }: NoteDetailProps): ReactNode {
 
   async function deleteSnap(): Promise<void> {
     const isDeleted = await editor.deleteSnap()
-    if (isDeleted && navigation.isFocused()) navigation.goBack()
+    if (isDeleted) closeScreen()
   }
 
   function confirmDeletion(): void {

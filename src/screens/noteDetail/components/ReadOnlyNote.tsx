@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 import { Card } from '@/components/Card'
-import { Notice } from '@/components/Notice'
+import { ReadOnlyNotice } from '@/components/ReadOnlyNotice'
 import { SectionHeader } from '@/components/SectionHeader'
 import { spacing } from '@/components/theme'
 import { ThemedText } from '@/components/ThemedText'
@@ -16,13 +16,7 @@ export function ReadOnlyNote({
 }: ReadOnlyNoteProps): ReactNode {
   return (
     <>
-      <Notice
-        tone="warning"
-        icon="wifi-off"
-        title={t('common.noConnection')}
-        message={t('note.readOnly')}
-        style={styles.notice}
-      />
+      <ReadOnlyNotice style={styles.notice} />
       {voiceNote && (
         <>
           <SectionHeader title={t('note.voiceNote')} />

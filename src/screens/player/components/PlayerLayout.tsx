@@ -16,7 +16,7 @@ import { SourceLabel } from '@/features/projects/SourceLabel'
 import { useTimeline } from '@/features/snaps/queries'
 import type { ProjectInput } from '@/types/models'
 import { clamp } from '@/utils/clamp'
-import { MediaFailureNotice } from './MediaFailureState'
+import { MediaFailureNotice } from './MediaFailureNotice'
 import { PlayerTimeline } from './PlayerTimeline'
 import { PlayerWaveform } from './PlayerWaveform'
 import { Scrubber } from './Scrubber'
@@ -26,6 +26,8 @@ import { VideoSlot } from './VideoSlot'
 
 /** The portrait height of everything except the media, with two timeline rows. */
 const RESERVED_HEIGHT = 460
+const MIN_VIDEO_HEIGHT = 130
+const MIN_WAVEFORM_HEIGHT = 72
 const MAX_WAVEFORM_HEIGHT = 148
 const MIN_FAILURE_HEIGHT = 250
 
@@ -44,8 +46,8 @@ export function PlayerLayout({ media, actions }: PlayerLayoutProps): ReactNode {
   const availableHeight =
     frame.height - insets.top - insets.bottom - RESERVED_HEIGHT
   const mediaHeight = isVideo
-    ? clamp(availableHeight, 130, (frame.width * 9) / 16)
-    : clamp(availableHeight, 72, MAX_WAVEFORM_HEIGHT)
+    ? clamp(availableHeight, MIN_VIDEO_HEIGHT, (frame.width * 9) / 16)
+    : clamp(availableHeight, MIN_WAVEFORM_HEIGHT, MAX_WAVEFORM_HEIGHT)
   const tintColor =
     isVideo || failure ? undefined : getArtworkColors(media.sourceKey).dark
 

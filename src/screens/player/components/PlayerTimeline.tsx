@@ -5,13 +5,14 @@ import { StyleSheet, View } from 'react-native'
 import { Gradient } from '@/components/Gradient'
 import { colors, spacing } from '@/components/theme'
 import { useIsLandscape } from '@/components/useIsLandscape'
-import { usePlaybackState, usePosition } from '@/features/playback/hooks'
+import { usePosition } from '@/features/playback/hooks'
 import { useRuntime } from '@/features/runtime/RuntimeContext'
 import { Timeline } from '@/features/snaps/Timeline'
 import type { TimelineActions } from '@/features/snaps/TimelineRow'
 import { t } from '@/i18n'
 import type { AppNavigation } from '@/navigation/routes'
 import type { SourceType, TimelineEntry } from '@/types/models'
+import { useIsMediaReady } from '../useIsMediaReady'
 
 type PlayerTimelineProps = {
   query: UseQueryResult<TimelineEntry[]>
@@ -25,7 +26,7 @@ export function PlayerTimeline({
   const { diagnostics, playback } = useRuntime()
   const navigation = useNavigation<AppNavigation>()
   const isLandscape = useIsLandscape()
-  const canSeek = usePlaybackState((state) => state.loadStatus === 'ready')
+  const canSeek = useIsMediaReady()
   const activeSnapId = usePosition(
     (positionSec) =>
       query.data?.filter(({ timeSec }) => timeSec <= positionSec).at(-1)?.id

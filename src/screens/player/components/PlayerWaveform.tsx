@@ -84,7 +84,7 @@ export function PlayerWaveform({
   return (
     <View style={styles.container} onLayout={onLayout}>
       <View aria-hidden style={StyleSheet.absoluteFill}>
-        <View style={styles.upcoming}>
+        <View style={styles.unplayed}>
           <Animated.View
             testID="waveform"
             style={[StyleSheet.absoluteFill, scrollStyle]}
@@ -155,7 +155,7 @@ const SnapMarker = memo(function SnapMarker({
 
 const styles = StyleSheet.create({
   container: { flex: 1, overflow: 'hidden' },
-  upcoming: { ...StyleSheet.absoluteFill, opacity: 0.24 },
+  unplayed: { ...StyleSheet.absoluteFill, opacity: 0.24 },
   played: { ...StyleSheet.absoluteFill, right: '50%', overflow: 'hidden' },
   barArea: { flex: 1, marginTop: MARKER_LABEL_HEIGHT },
   tile: { position: 'absolute', top: MARKER_LABEL_HEIGHT },

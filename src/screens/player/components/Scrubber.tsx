@@ -2,15 +2,12 @@ import { useState, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { spacing } from '@/components/theme'
 import { ThemedText } from '@/components/ThemedText'
-import {
-  usePlaybackState,
-  usePosition,
-  useSkipStepSec,
-} from '@/features/playback/hooks'
+import { usePosition, useSkipStepSec } from '@/features/playback/hooks'
 import { useRuntime } from '@/features/runtime/RuntimeContext'
 import { t } from '@/i18n'
 import type { TimelineEntry } from '@/types/models'
 import { formatTime } from '@/utils/formatTime'
+import { useIsMediaReady } from '../useIsMediaReady'
 import { ScrubberTrack } from './ScrubberTrack'
 
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }]
@@ -19,7 +16,7 @@ type ScrubberProps = { durationSec: number | null; entries: TimelineEntry[] }
 
 export function Scrubber({ durationSec, entries }: ScrubberProps): ReactNode {
   const { playback } = useRuntime()
-  const isReady = usePlaybackState((state) => state.loadStatus === 'ready')
+  const isReady = useIsMediaReady()
   const skipStepSec = useSkipStepSec()
   const positionSec = usePosition(Math.floor)
   const [draggedSec, setDraggedSec] = useState<number | null>(null)

@@ -25,7 +25,7 @@ const THUMB_SIZE = 14
 const MARKER_SIZE = 5
 const MIN_MARKER_PITCH = MARKER_SIZE + 2
 
-/** Omits a marker that would touch the previous one, so that many snaps do not merge into a line. */
+/** Omits a marker that is within `MIN_MARKER_PITCH` of the previous one, so that many snaps do not merge into a line. */
 function getMarkerOffsets(
   entries: TimelineEntry[],
   durationSec: number,
@@ -45,12 +45,12 @@ function getMarkerOffsets(
 }
 
 type ScrubberTrackProps = {
-  /** Infinity when it is not known. */
+  /** `Infinity` when the duration is unknown. */
   durationSec: number
   entries: TimelineEntry[]
   isEnabled: boolean
   isLive: boolean
-  /** Receives the time under the finger, and null on release. */
+  /** Receives the time at the drag position, and null on release. */
   onDrag: (timeSec: number | null) => void
 }
 
@@ -104,7 +104,7 @@ export const ScrubberTrack = memo(function ScrubberTrack({
   })
 
   const markerOffsets = getMarkerOffsets(entries, durationSec, width)
-  const progressColor = {
+  const progressColorStyle = {
     backgroundColor: isEnabled ? colors.foreground : colors.foregroundSubtle,
   }
 
@@ -114,7 +114,7 @@ export const ScrubberTrack = memo(function ScrubberTrack({
         {Number.isFinite(durationSec) && (
           <Svg width={width} height={RAIL_TOP}>
             <Path
-              d={[...markerOffsets].map((x) => `M${x} 13h0.1`).join('')}
+              d={markerOffsets.map((x) => `M${x} 13h0.1`).join('')}
               stroke={colors.accent}
               strokeWidth={MARKER_SIZE}
               strokeLinecap="round"
@@ -122,10 +122,14 @@ export const ScrubberTrack = memo(function ScrubberTrack({
           </Svg>
         )}
         <View style={styles.rail}>
-          <Animated.View style={[styles.fill, progressColor, progressStyle]} />
+          <Animated.View
+            style={[styles.fill, progressColorStyle, progressStyle]}
+          />
         </View>
         {!isLive && (
-          <Animated.View style={[styles.thumb, progressColor, progressStyle]} />
+          <Animated.View
+            style={[styles.thumb, progressColorStyle, progressStyle]}
+          />
         )}
       </View>
     </GestureDetector>

@@ -4,14 +4,14 @@ import { Icon } from '@/components/Icon'
 import { colors, radii, sizes, spacing } from '@/components/theme'
 import { ThemedText } from '@/components/ThemedText'
 import { Touchable } from '@/components/Touchable'
-import { usePlaybackState } from '@/features/playback/hooks'
 import { useRuntime } from '@/features/runtime/RuntimeContext'
 import { SnapPulse } from '@/features/snaps/SnapPulse'
 import { t } from '@/i18n'
+import { useIsMediaReady } from '../useIsMediaReady'
 
 export function SnapButton(): ReactNode {
   const { playback, snapPanel } = useRuntime()
-  const isReady = usePlaybackState((state) => state.loadStatus === 'ready')
+  const isReady = useIsMediaReady()
   const color = isReady ? 'onAccent' : 'foregroundSubtle'
 
   return (

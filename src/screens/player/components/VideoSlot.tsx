@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { colors } from '@/components/theme'
 import { useLayoutSize } from '@/components/useLayoutSize'
-import { usePlaybackState } from '@/features/playback/hooks'
 import { PlaybackStatusBadge } from '@/features/playback/PlaybackStatusBadge'
 import { useVideoFrameStore } from '@/features/playback/videoFrame'
+import { useIsMediaReady } from '../useIsMediaReady'
 
 type VideoSlotProps = {
   /** A view with the same origin as the parent of `PlaybackHost`. */
@@ -20,7 +20,7 @@ export function VideoSlot({ rootRef }: VideoSlotProps): ReactNode {
   // A rotation by 180 degrees changes the insets, which moves the slot without resizing it.
   const insets = useSafeAreaInsets()
   const isFocused = useIsFocused()
-  const isReady = usePlaybackState((state) => state.loadStatus === 'ready')
+  const isReady = useIsMediaReady()
 
   useEffect(() => {
     if (!isFocused || !isReady || !rootRef.current) return

@@ -1,0 +1,5 @@
+import { usePlaybackState } from '@/features/playback/hooks'
+
+export function useIsMediaReady(): boolean {
+  return usePlaybackState((state) => state.loadStatus === 'ready')
+}
