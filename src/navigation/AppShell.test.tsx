@@ -9,7 +9,7 @@ import {
   renderPlayerScreen,
 } from '../../test/renderApp'
 
-/** Abandons a process that has recorded `durationSec` with draft text, and returns the device for the next launch. */
+/** Simulates a process killed after recording `durationSec` with draft text, and returns the device for the next launch. */
 async function killProcessWhileRecording(durationSec: number) {
   const { device, snapPanel } = await createTestRuntime()
   await snapPanel.createSnap(
@@ -34,7 +34,7 @@ describe('the launch after the process is killed at 70 s', () => {
     ])
   })
 
-  it('says once that a note was recovered', async () => {
+  it('reports once that a note was recovered', async () => {
     const device = await renderApp(await killProcessWhileRecording(70))
     expect(
       screen.getByText(/^Recovered your note at 1:23 after/)

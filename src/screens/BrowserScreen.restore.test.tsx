@@ -74,7 +74,7 @@ it('reports a page that finds no media', async () => {
   expect(screen.getByText(FAILURE_MESSAGE)).toBeOnTheScreen()
 })
 
-it('reports a page that does not answer within 10 s', async () => {
+it('reports a page that does not reply within 10 s', async () => {
   await emitPageLoad(await reopenNote())
   await advanceTime(9999)
   expect(screen.queryByText(FAILURE_MESSAGE)).toBeNull()

@@ -87,7 +87,7 @@ describe('a busy page', () => {
     expect(getCommands(device, 'capture')).toMatchObject([{ tapTimeMs }])
   })
 
-  it('keeps the button waiting until it answers after 2 s', async () => {
+  it('keeps the button busy until it replies after 2 s', async () => {
     const device = await renderBrowserScreen()
     await tapSnapButton()
     await advanceTime(2000)
@@ -100,7 +100,7 @@ describe('a busy page', () => {
     expect(screen.getByRole('heading', { name: '2:10' })).toBeVisible()
   })
 
-  it('is saved at 0:00 without an answer within 3 s', async () => {
+  it('is saved at 0:00 without a reply within 3 s', async () => {
     const device = await renderBrowserScreen()
 
     await tapSnapButton()
@@ -112,7 +112,7 @@ describe('a busy page', () => {
     expect(screen.getByText(NO_MEDIA_MESSAGE)).toBeOnTheScreen()
   })
 
-  it('is not saved when Browser closes before the answer', async () => {
+  it('is not saved when Browser closes before the reply', async () => {
     const device = await renderBrowserScreen()
     await tapSnapButton()
 

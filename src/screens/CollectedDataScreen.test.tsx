@@ -103,7 +103,7 @@ describe('the list', () => {
 })
 
 describe('the status', () => {
-  it('says that diagnostics are off', async () => {
+  it('reports that diagnostics are off', async () => {
     await renderApp()
 
     await openCollectedData()
@@ -111,13 +111,13 @@ describe('the status', () => {
     expect(screen.getByText('Diagnostics are off')).toBeVisible()
   })
 
-  it('says that nothing is sent without an endpoint', async () => {
+  it('reports that nothing is sent without an endpoint', async () => {
     await renderWithEvents()
 
     expect(screen.getByText('Nothing is sent automatically')).toBeVisible()
   })
 
-  it('says that events are sent with an endpoint', async () => {
+  it('reports that events are sent with an endpoint', async () => {
     await renderWithEvents(createFakeEndpoint().url)
 
     expect(screen.getByText('Sent anonymously')).toBeVisible()

@@ -81,7 +81,7 @@ it('shows the groups again after Clear search', async () => {
   expect(screen.getByRole('heading', { name: 'URL media' })).toBeVisible()
 })
 
-it('says when it shows only the latest 100 notes', async () => {
+it('labels results that are truncated to the latest 100 notes', async () => {
   await renderSearch('cafe', 101)
 
   expect(

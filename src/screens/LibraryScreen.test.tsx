@@ -33,7 +33,7 @@ function runDeleteAction() {
   )
 }
 
-it('leads back to Home from the empty state', async () => {
+it('navigates to Home from the empty state', async () => {
   await renderLibrary(await createTestDevice())
 
   await pressButton('Open something')
@@ -85,7 +85,7 @@ it('shows the title, snap count and last update of a project', async () => {
   expect(getButton('episode, 2 snaps · 12 min ago')).toBeVisible()
 })
 
-it('reads again after a failed read', async () => {
+it('refetches on a retry after a failed read', async () => {
   const device = await createTestDevice()
   await seedProject(device)
   await renderApp(device)
@@ -134,7 +134,7 @@ describe('deleting a project', () => {
     expect(screen.getByText('Your library is empty')).toBeVisible()
   })
 
-  it('is an accessibility action that asks first', async () => {
+  it('is an accessibility action that requires confirmation', async () => {
     await renderLibraryWithEpisode()
 
     await runDeleteAction()

@@ -127,7 +127,7 @@ describe('after a failed autosave', () => {
     expect(getButton('1:23, idea, Voice note')).toBeVisible()
   })
 
-  it('closes on Delete without asking about the edit', async () => {
+  it('closes on Delete without the unsaved-note confirmation', async () => {
     await renderFailedAutosave()
 
     await confirmDeletion()
@@ -177,7 +177,7 @@ describe('leaving during a recording', () => {
     expect(getButton('SNAP')).toBeVisible()
   })
 
-  it('asks first when the recording fails', async () => {
+  it('requires confirmation when the recording fails', async () => {
     const device = await renderActiveRecording()
     device.services.recorder.failNextStop(new Error('ENOSPC'))
 
@@ -188,7 +188,7 @@ describe('leaving during a recording', () => {
 })
 
 describe('Jump to moment', () => {
-  it('plays the media from the snap in place of the voice note', async () => {
+  it('plays the media from the snap and stops the voice note', async () => {
     const { videoView, voiceNoteView } = await renderNoteDetail()
     await pressButton('Play')
 

@@ -95,7 +95,7 @@ describe('the voice note', () => {
     expect(device.storage.files.size).toBe(0)
   })
 
-  it('says that it is damaged when playback fails', async () => {
+  it('is reported as damaged when playback fails', async () => {
     const { voiceNoteView } = await renderNote()
     await pressButton('Play')
 
@@ -106,7 +106,7 @@ describe('the voice note', () => {
 })
 
 describe('a missing audio file', () => {
-  it('is stated beside the text', async () => {
+  it('is reported beside the text', async () => {
     const device = await createDeviceWithNote()
     device.storage.files.clear()
 
