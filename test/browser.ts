@@ -10,12 +10,12 @@ import type { SnapInput } from '@/types/models'
 import type { TestDevice } from './createTestDevice'
 import { seedProject } from './factories'
 import {
-  advanceTime,
   enterText,
   getButton,
   pressButton,
   renderApp,
   runAction,
+  waitForTouchGuard,
 } from './renderApp'
 
 export const PAGE_URL = 'https://video.example.com/watch?v=A'
@@ -151,11 +151,11 @@ export function tapSnapButton() {
   return runAction(() => fireGestureHandler(getByGestureTestId('snap-tap')))
 }
 
-/** Taps SNAP, answers for the page, and waits for the panel's touch guard to end. */
+/** Opens the Recording panel by tapping SNAP and answering for the page. */
 export async function snapPage(device: TestDevice, reply?: Partial<TimeReply>) {
   await tapSnapButton()
   await replyToRequest(device, 'capture', buildTimeReply(reply))
-  await advanceTime(500)
+  await waitForTouchGuard()
 }
 
 export function runAccessibilityAction(

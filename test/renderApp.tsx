@@ -107,10 +107,14 @@ export async function renderPlayerScreen({
   return device
 }
 
-/** Presses SNAP and waits for the panel's touch guard to end. */
+/** The Recording panel ignores Save, Discard and its backdrop just after it opens. */
+export function waitForTouchGuard() {
+  return advanceTime(500)
+}
+
 export async function openRecordingPanel() {
   await pressButton('SNAP')
-  await advanceTime(500)
+  await waitForTouchGuard()
 }
 
 /** Records `durationSec` of audio and leaves the recording active. */

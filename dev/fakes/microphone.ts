@@ -1,6 +1,6 @@
 import workletUrl from './microphoneWorklet.js?url&no-inline'
 
-export type Microphone = {
+type Microphone = {
   sampleRateHz: number
   /** Calls `listener` about 10 times a second with the latest mono samples. */
   setBlockListener(listener: (block: Float32Array) => void): void
